@@ -1,0 +1,1 @@
+"""Development and test tooling. The release works with this package deleted."""

@@ -1,0 +1,1 @@
+"""An invented catalog and the test logins, dated relative to today."""

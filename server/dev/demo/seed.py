@@ -1,0 +1,5 @@
+"""Writes the demo data into an empty database."""
+
+
+def seed_demo_data() -> None:
+    pass

@@ -1,0 +1,1 @@
+"""The Perkbell server. `perkbell.application.create_app` is its entry point."""

@@ -1,0 +1,45 @@
+"""The application factory."""
+
+from pathlib import Path
+
+from apiflask import APIFlask
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from perkbell.blueprints import BLUEPRINTS
+from perkbell.cli import COMMANDS
+from perkbell.config import Settings, build_flask_config
+from perkbell.error_handlers import register_error_handlers
+from perkbell.extensions import db, jwt, limiter, mail, migrate
+from perkbell.gateways.interfaces import Gateways, register_gateways
+from perkbell.openapi import configure_openapi
+from perkbell.request_logging import register_request_logging
+from perkbell.sockets import register_sockets
+from perkbell.tasks.celery_app import create_celery_app
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+
+
+def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
+    app = APIFlask("perkbell", title="Perkbell API", version="1.0.0", enable_openapi=False)
+    app.config.update(build_flask_config(settings))
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
+    )
+
+    db.init_app(app)
+    migrate.init_app(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    jwt.init_app(app)
+    limiter.init_app(app)
+    mail.init_app(app)
+    create_celery_app(app, settings)
+
+    configure_openapi(app)
+    register_gateways(app, gateways)
+    register_error_handlers(app)
+    register_request_logging(app)
+    register_sockets(app, settings)
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    for command in COMMANDS:
+        app.cli.add_command(command)
+    return app

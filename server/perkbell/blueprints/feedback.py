@@ -1,0 +1,5 @@
+"""Members' reports and the editors' review list."""
+
+from apiflask import APIBlueprint
+
+blueprint = APIBlueprint("feedback", __name__)

@@ -1,0 +1,5 @@
+"""The health check."""
+
+from apiflask import APIBlueprint
+
+blueprint = APIBlueprint("health", __name__)

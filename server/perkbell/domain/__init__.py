@@ -1,0 +1,1 @@
+"""Pure rules: no Flask, no database, no I/O."""

@@ -1,0 +1,1 @@
+"""Interfaces to the world outside the server, and their production adapters."""

@@ -1,0 +1,36 @@
+"""Stored reminders, and the record of the job that writes them."""
+
+import uuid
+from datetime import date, datetime
+
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, func, text
+from sqlalchemy.orm import Mapped, mapped_column
+
+from perkbell.domain.enums import ReminderKind, ReminderStatus
+from perkbell.models.base import Base, UserReference
+
+
+class Reminder(Base):
+    __tablename__ = "reminders"
+    __table_args__ = (
+        UniqueConstraint("user_id", "privilege_id", "due_date"),
+        Index(None, "fire_at", postgresql_where=text("status IN ('scheduled', 'failed')")),
+    )
+
+    id: Mapped[uuid.UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
+    user_id: Mapped[UserReference]
+    privilege_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("privileges.id"))
+    kind: Mapped[ReminderKind]
+    due_date: Mapped[date]
+    fire_at: Mapped[datetime]
+    days_left: Mapped[int]
+    status: Mapped[ReminderStatus] = mapped_column(default=ReminderStatus.SCHEDULED)
+
+
+class JobRun(Base):
+    """When the job called `name` last finished."""
+
+    __tablename__ = "job_runs"
+
+    name: Mapped[str] = mapped_column(primary_key=True)
+    finished_at: Mapped[datetime]

@@ -1,0 +1,1 @@
+"""Use cases. A function that changes data also commits it."""

@@ -1,0 +1,22 @@
+"""Tells connected phones what to refetch. Nothing depends on a signal for correctness."""
+
+from collections.abc import Iterable
+from typing import Literal
+from uuid import UUID
+
+from perkbell.extensions import socketio
+
+Resource = Literal["catalog", "memberships", "states", "profile", "reminders"]
+
+
+def signal_member(user_id: UUID, resources: list[Resource]) -> None:
+    socketio.emit("refetch", {"resources": resources}, to=f"member:{user_id}")
+
+
+def signal_organization_members(org_id: UUID, resources: list[Resource]) -> None:
+    socketio.emit("refetch", {"resources": resources}, to=f"organization:{org_id}")
+
+
+def close_session_sockets(session_ids: Iterable[UUID]) -> None:
+    for session_id in session_ids:
+        socketio.close_room(f"session:{session_id}", namespace="/")

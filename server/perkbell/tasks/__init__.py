@@ -1,0 +1,1 @@
+"""Celery tasks. A task takes IDs, reloads its rows and is safe to run twice."""

@@ -1,0 +1,5 @@
+"""Tasks for reminders."""
+
+from typing import Any
+
+BEAT_SCHEDULE: dict[str, Any] = {}
