@@ -37,6 +37,15 @@ class Feedback(Base):
     resolved_at: Mapped[datetime | None]
 
 
+class ChangeAction(StrEnum):
+    CREATE = auto()
+    UPDATE = auto()
+    PUBLISH = auto()
+    ARCHIVE = auto()
+    RESTORE = auto()
+    IMPORT = auto()
+
+
 class CatalogChange(Base):
     """Who changed which catalog row, and when."""
 
@@ -48,5 +57,6 @@ class CatalogChange(Base):
         ForeignKey("profiles.id", ondelete="SET NULL"), index=True
     )
     action: Mapped[str]
+    """A `ChangeAction` value."""
     field_names: Mapped[TextList]
     changed_at: Mapped[CreationTime]

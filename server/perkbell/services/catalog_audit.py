@@ -1,0 +1,27 @@
+"""The log of who changed which catalog row, and when."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from pydantic.alias_generators import to_camel
+from sqlalchemy import Text, Uuid, func, insert, literal, select
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from perkbell.clock import get_now
+from perkbell.extensions import db
+from perkbell.models.editorial import CatalogChange, ChangeAction
+
+
+def record_catalog_changes(
+    editor_id: UUID, row_ids: Iterable[UUID], action: ChangeAction, field_names: Iterable[str] = ()
+) -> None:
+    """Log one change per row ID in one statement. `field_names` are stored in camelCase."""
+    columns = {
+        CatalogChange.id: func.gen_random_uuid(),
+        CatalogChange.row_id: func.unnest(literal(list(row_ids), ARRAY(Uuid))),
+        CatalogChange.editor_id: literal(editor_id),
+        CatalogChange.action: literal(action.value),
+        CatalogChange.field_names: literal([to_camel(name) for name in field_names], ARRAY(Text)),
+        CatalogChange.changed_at: literal(get_now()),
+    }
+    db.session.execute(insert(CatalogChange).from_select(list(columns), select(*columns.values())))
