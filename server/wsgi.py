@@ -6,8 +6,10 @@ from perkbell.gateways.interfaces import Gateways
 from perkbell.gateways.mail import SmtpMailGateway
 from perkbell.gateways.push import SocketPushGateway
 from perkbell.gateways.sms import HttpSmsGateway
+from perkbell.json_logging import configure_json_logging
 
 settings = load_settings()
+configure_json_logging()
 app = create_app(
     settings,
     Gateways(

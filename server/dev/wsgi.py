@@ -1,10 +1,15 @@
 """The development entry point: the real server with fake gateways."""
 
+import logging
+
 from flask_cors import CORS
 
 from dev.gateways import create_fake_gateways
 from dev.settings import load_development_settings
 from perkbell.application import create_app
+
+logging.basicConfig(format="%(asctime)s %(levelname)s %(message)s", datefmt="%H:%M:%S")
+logging.getLogger("perkbell").setLevel(logging.INFO)
 
 app = create_app(load_development_settings(), create_fake_gateways())
 celery_app = app.extensions["celery"]

@@ -1,6 +1,8 @@
 """The application factory."""
 
+import logging
 from pathlib import Path
+from typing import Any
 
 from apiflask import APIFlask
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -13,14 +15,24 @@ from perkbell.extensions import db, jwt, limiter, mail, migrate
 from perkbell.gateways.interfaces import Gateways, register_gateways
 from perkbell.openapi import configure_openapi
 from perkbell.request_logging import register_request_logging
+from perkbell.signal_bus import register_signal_bus
 from perkbell.sockets import register_sockets
 from perkbell.tasks.celery_app import create_celery_app
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
 
+logger = logging.getLogger(__name__)
+
+
+class Application(APIFlask):
+    def log_exception(self, exc_info: Any) -> None:
+        """Flask's own message quotes the path, which can hold a token."""
+        logger.error("Unhandled exception", exc_info=exc_info)
+
+
 def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
-    app = APIFlask("perkbell", title="Perkbell API", version="1.0.0", enable_openapi=False)
+    app = Application("perkbell", title="Perkbell API", version="1.0.0", enable_openapi=False)
     app.config.update(build_flask_config(settings))
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count
@@ -37,7 +49,7 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
     register_gateways(app, gateways)
     register_error_handlers(app)
     register_request_logging(app)
-    register_sockets(app, settings)
+    register_sockets(app, register_signal_bus(app, settings))
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
     for command in COMMANDS:

@@ -2,11 +2,11 @@
 
 from collections.abc import Callable
 from functools import wraps
-from typing import ParamSpec, TypeVar
+from typing import NamedTuple, ParamSpec, TypeVar
 from uuid import UUID
 
-from flask import g
-from flask_jwt_extended import get_jwt, verify_jwt_in_request
+from flask import g, request
+from flask_jwt_extended import decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 
@@ -19,21 +19,35 @@ Parameters = ParamSpec("Parameters")
 Result = TypeVar("Result")
 
 
+class SessionClaims(NamedTuple):
+    session_id: UUID
+    user_id: UUID
+
+
 def get_current_profile() -> Profile:
     profile: Profile = g.profile
     return profile
 
 
 def get_current_session_id() -> UUID:
-    return UUID(get_jwt()["jti"])
+    session_id: UUID = g.session_id
+    return session_id
+
+
+def decode_session_claims(token: object) -> SessionClaims:
+    """Verify the signature of `token`. `load_session_profile` checks that its session is live."""
+    try:
+        claims = decode_token(token if isinstance(token, str) and token.isascii() else "")
+    except (JWTExtendedException, PyJWTError) as error:
+        raise UnauthorizedError("unauthorized", "A valid Bearer token is required.") from error
+    return SessionClaims(session_id=UUID(claims["jti"]), user_id=UUID(claims["sub"]))
 
 
 def authenticate_request() -> None:
-    try:
-        verify_jwt_in_request()
-    except (JWTExtendedException, PyJWTError) as error:
-        raise UnauthorizedError("unauthorized", "A valid Bearer token is required.") from error
-    g.profile = load_session_profile(get_current_session_id(), UUID(get_jwt()["sub"]))
+    header = request.authorization
+    claims = decode_session_claims(header.token if header and header.type == "bearer" else None)
+    g.profile = load_session_profile(claims.session_id, claims.user_id)
+    g.session_id = claims.session_id
 
 
 def require_member(view: Callable[Parameters, Result]) -> Callable[Parameters, Result]:

@@ -4,13 +4,37 @@ from collections.abc import Iterable, Mapping
 from typing import Literal
 from uuid import UUID
 
-from perkbell.extensions import socketio
+from pydantic import BaseModel
+
+from perkbell.signal_bus import get_signal_bus
 
 Resource = Literal["catalog", "memberships", "states", "profile", "reminders"]
 
 
+class MemberSignal(BaseModel):
+    user_id: UUID
+    event_name: str
+    payload: Mapping[str, object]
+
+
+class OrganizationSignal(BaseModel):
+    org_id: UUID
+    resources: list[Resource]
+
+
+class RevocationSignal(BaseModel):
+    session_ids: set[UUID]
+
+
+Signal = MemberSignal | OrganizationSignal | RevocationSignal
+
+
+def publish_signal(signal: Signal) -> None:
+    get_signal_bus().publish(signal.model_dump_json())
+
+
 def send_member_event(user_id: UUID, event_name: str, payload: Mapping[str, object]) -> None:
-    socketio.emit(event_name, payload, to=f"member:{user_id}")
+    publish_signal(MemberSignal(user_id=user_id, event_name=event_name, payload=payload))
 
 
 def signal_member(user_id: UUID, resources: list[Resource]) -> None:
@@ -18,9 +42,8 @@ def signal_member(user_id: UUID, resources: list[Resource]) -> None:
 
 
 def signal_organization_members(org_id: UUID, resources: list[Resource]) -> None:
-    socketio.emit("refetch", {"resources": resources}, to=f"organization:{org_id}")
+    publish_signal(OrganizationSignal(org_id=org_id, resources=resources))
 
 
 def close_session_sockets(session_ids: Iterable[UUID]) -> None:
-    for session_id in session_ids:
-        socketio.close_room(f"session:{session_id}", namespace="/")
+    publish_signal(RevocationSignal(session_ids=set(session_ids)))
