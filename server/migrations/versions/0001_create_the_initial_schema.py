@@ -130,7 +130,7 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("recipient", sa.Text(), nullable=False),
-        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_verification_codes")),
@@ -447,6 +447,9 @@ def upgrade() -> None:
             sa.Enum("scheduled", "sent", "cancelled", "failed", name="reminderstatus"),
             nullable=False,
         ),
+        sa.Column("is_inbox_only", sa.Boolean(), server_default=sa.false(), nullable=False),
+        sa.Column("retry_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("notified_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["privilege_id"], ["privileges.id"], name=op.f("fk_reminders_privilege_id")
         ),
@@ -456,9 +459,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reminders")),
         sa.UniqueConstraint(
             "user_id",
-            "privilege_id",
             "due_date",
-            name=op.f("uq_reminders_user_id_privilege_id_due_date"),
+            "privilege_id",
+            name=op.f("uq_reminders_user_id_due_date_privilege_id"),
         ),
     )
     op.create_index(

@@ -1,10 +1,9 @@
 """The period of a privilege that holds on a date. docs/rules.md states the rule."""
 
-from dataclasses import dataclass
+from calendar import monthrange
+from collections.abc import Iterator
 from datetime import date, timedelta
 from typing import NamedTuple
-
-from dateutil.relativedelta import relativedelta
 
 from perkbell.domain.enums import RenewAnchor, RenewPeriod
 
@@ -30,8 +29,7 @@ class PrivilegeRule(NamedTuple):
         return self.is_credit or self.uses_per_period is not None or self.window_days is not None
 
 
-@dataclass(frozen=True, slots=True)
-class Period:
+class Period(NamedTuple):
     first_usable_date: date
     """The later of `valid_from` and the anchor."""
     start: date
@@ -52,11 +50,19 @@ def select_anchor_date(
     return rule.valid_from
 
 
+def add_months(anchor: date, month_count: int) -> date:
+    """Clamp to the month's last day. `relativedelta` is too slow for the daily job."""
+    year, month_index = divmod(anchor.year * 12 + anchor.month - 1 + month_count, 12)
+    month = month_index + 1
+    day = anchor.day if anchor.day <= 28 else min(anchor.day, monthrange(year, month)[1])
+    return date(year, month, day)
+
+
 def compute_occurrence(rule: PrivilegeRule, anchor: date, index: int) -> date:
     period_count = index * rule.renew_interval
     if rule.renew_period == RenewPeriod.WEEKLY:
         return anchor + timedelta(weeks=period_count)
-    return anchor + relativedelta(months=period_count * MONTHS_PER_PERIOD[rule.renew_period])
+    return add_months(anchor, period_count * MONTHS_PER_PERIOD[rule.renew_period])
 
 
 def find_occurrence_index(rule: PrivilegeRule, anchor: date, reference_date: date) -> int:
@@ -98,3 +104,14 @@ def compute_period(rule: PrivilegeRule, anchor: date, today: date) -> Period:
         next_renewal=next_renewal,
         effective_end_date=rule.valid_to if next_renewal else end,
     )
+
+
+def iterate_periods(
+    rule: PrivilegeRule, anchor: date, first_date: date, last_date: date
+) -> Iterator[Period]:
+    """Yield the period that holds on `first_date`, and each that starts up to `last_date`."""
+    period = compute_period(rule, anchor, first_date)
+    yield period
+    while period.next_renewal and period.next_renewal <= last_date:
+        period = compute_period(rule, anchor, period.next_renewal)
+        yield period

@@ -3,7 +3,7 @@
 import uuid
 from datetime import date, datetime
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, func, text
+from sqlalchemy import ForeignKey, Index, UniqueConstraint, false, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from perkbell.domain.enums import ReminderKind, ReminderStatus
@@ -13,7 +13,7 @@ from perkbell.models.base import Base, UserReference
 class Reminder(Base):
     __tablename__ = "reminders"
     __table_args__ = (
-        UniqueConstraint("user_id", "privilege_id", "due_date"),
+        UniqueConstraint("user_id", "due_date", "privilege_id"),
         Index(None, "fire_at", postgresql_where=text("status IN ('scheduled', 'failed')")),
     )
 
@@ -25,6 +25,11 @@ class Reminder(Base):
     fire_at: Mapped[datetime]
     days_left: Mapped[int]
     status: Mapped[ReminderStatus] = mapped_column(default=ReminderStatus.SCHEDULED)
+    is_inbox_only: Mapped[bool] = mapped_column(default=False, server_default=false())
+    """True if `fire_at` had passed when the row was scheduled. It causes no notification."""
+    retry_at: Mapped[datetime | None]
+    """Set after a failed or deferred delivery: the dispatcher skips the row until then."""
+    notified_at: Mapped[datetime | None]
 
 
 class JobRun(Base):

@@ -1,0 +1,82 @@
+"""What members did that suppresses a reminder: their flags and their usage events."""
+
+from collections import defaultdict
+from collections.abc import Collection
+from dataclasses import dataclass, field
+from datetime import date
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import Uuid, any_, bindparam, or_, select
+from sqlalchemy.dialects.postgresql import ARRAY
+
+from perkbell.domain.period import PrivilegeRule
+from perkbell.domain.status import Evaluation, Usage, evaluate_privilege
+from perkbell.extensions import db
+from perkbell.models import UsageEvent, UserPrivilegeState
+
+ActivityKey = tuple[UUID, UUID]
+"""A user ID and a privilege ID."""
+
+MEMBERSHIP_IDS = bindparam("membership_ids", type_=ARRAY(Uuid))
+SELECT_MUTED_STATES = select(
+    UserPrivilegeState.user_id, UserPrivilegeState.privilege_id, UserPrivilegeState.dismissed
+).where(
+    UserPrivilegeState.membership_id == any_(MEMBERSHIP_IDS),
+    or_(UserPrivilegeState.dismissed, ~UserPrivilegeState.remind),
+)
+SELECT_USAGE_EVENTS = select(
+    UsageEvent.user_id,
+    UsageEvent.privilege_id,
+    UsageEvent.usage_date,
+    UsageEvent.amount,
+    UsageEvent.is_reverted,
+).where(UsageEvent.membership_id == any_(MEMBERSHIP_IDS))
+
+
+class Entitlement(NamedTuple):
+    """One privilege for which one member is eligible."""
+
+    user_id: UUID
+    membership_id: UUID
+    privilege_id: UUID
+    rule: PrivilegeRule
+    anchor: date | None
+
+    @property
+    def key(self) -> ActivityKey:
+        return self.user_id, self.privilege_id
+
+
+@dataclass(frozen=True)
+class Activity:
+    muted_keys: set[ActivityKey] = field(default_factory=set)
+    """Where `remind` is false or `dismissed` is true."""
+    dismissed_keys: set[ActivityKey] = field(default_factory=set)
+    usages_by_key: dict[ActivityKey, list[Usage]] = field(default_factory=lambda: defaultdict(list))
+
+    def evaluate_entitlement(self, entitlement: Entitlement, on_date: date) -> Evaluation:
+        usages = self.usages_by_key.get(entitlement.key, ())
+        return evaluate_privilege(entitlement.rule, entitlement.anchor, usages, on_date)
+
+    def is_suppressed(self, entitlement: Entitlement, due_date: date) -> bool:
+        """`due_date` is a candidate's, on which only usage can make the privilege unavailable."""
+        key = entitlement.key
+        return key in self.muted_keys or (
+            key in self.usages_by_key
+            and not self.evaluate_entitlement(entitlement, due_date).is_available
+        )
+
+
+def load_activity(entitlements: Collection[Entitlement]) -> Activity:
+    activity = Activity()
+    if not entitlements:
+        return activity
+    parameters = {"membership_ids": list({item.membership_id for item in entitlements})}
+    for user_id, privilege_id, dismissed in db.session.execute(SELECT_MUTED_STATES, parameters):
+        activity.muted_keys.add((user_id, privilege_id))
+        if dismissed:
+            activity.dismissed_keys.add((user_id, privilege_id))
+    for event in db.session.execute(SELECT_USAGE_EVENTS, parameters):
+        activity.usages_by_key[event.user_id, event.privilege_id].append(event)
+    return activity
