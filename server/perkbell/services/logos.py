@@ -9,18 +9,19 @@ from flask import current_app
 from gevent import get_hub
 from PIL import Image, ImageOps
 
-from perkbell.domain.color import compute_contrast_with_white
+from perkbell.domain.color import (
+    RgbColor,
+    compute_white_contrast,
+    darken_for_white_text,
+    format_hex_color,
+)
 from perkbell.errors import InvalidFieldError
-from perkbell.schemas.editor_fields import MIN_CONTRAST_RATIO
 from perkbell.schemas.logos import MAX_LOGO_BYTES, MAX_LOGO_PIXEL_COUNT, LogoOutput
 
 LOGO_SIDE_PIXELS = 256
 ACCEPTED_FORMATS = ("PNG", "JPEG", "WEBP", "GIF", "AVIF")
 PALETTE_SIZE = 8
 MAX_NEAR_WHITE_CONTRAST = 1.15
-DARKENING_FACTOR = 0.97
-
-RgbColor = tuple[int, ...]
 
 
 def get_logo_directory() -> Path:
@@ -66,27 +67,13 @@ def decode_logo(content: bytes) -> Image.Image | InvalidFieldError:
         return InvalidFieldError("file", "not_an_image", message)
 
 
-def format_hex_color(color: RgbColor) -> str:
-    return f"#{bytes(color).hex().upper()}"
-
-
-def compute_contrast(color: RgbColor) -> float:
-    return compute_contrast_with_white(format_hex_color(color))
-
-
-def darken_for_white_text(color: RgbColor) -> RgbColor:
-    while compute_contrast(color) < MIN_CONTRAST_RATIO:
-        color = tuple(int(channel * DARKENING_FACTOR) for channel in color)
-    return color
-
-
 def find_dominant_color(logo: Image.Image) -> RgbColor:
     """Return the most frequent color, ignoring a near-white background if there is another."""
     reduced_logo = logo.quantize(PALETTE_SIZE).convert("RGB")
     color_counts = cast(list[tuple[int, RgbColor]], reduced_logo.getcolors())
     _, color = max(
         color_counts,
-        key=lambda item: (compute_contrast(item[1]) > MAX_NEAR_WHITE_CONTRAST, item[0]),
+        key=lambda item: (compute_white_contrast(item[1]) > MAX_NEAR_WHITE_CONTRAST, item[0]),
     )
     return color
 

@@ -2,9 +2,9 @@ import re
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, ImageColor
 
-from perkbell.domain.color import compute_contrast_with_white
+from perkbell.domain.color import compute_white_contrast
 from tests.support.clients import get_field_error_codes
 
 
@@ -79,7 +79,7 @@ def test_brand_color_ignores_white_or_transparent_background(editor_client, back
 def test_light_brand_color_is_darkened_to_minimum_contrast(editor_client, color):
     response = upload_logo(editor_client, encode_image(Image.new("RGB", (64, 64), color)))
 
-    assert 4.5 <= compute_contrast_with_white(response.json["brandColor"]) < 5
+    assert 4.5 <= compute_white_contrast(ImageColor.getrgb(response.json["brandColor"])) < 5
 
 
 @pytest.mark.parametrize(
