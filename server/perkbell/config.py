@@ -1,15 +1,25 @@
 """Settings, read from environment variables of the same name in upper case."""
 
+import hmac
 from pathlib import Path
-from typing import Any
+from typing import Annotated, Any
 
 from jwt import Key
-from pydantic import Field, ValidationError
+from limits import parse_many
+from pydantic import AfterValidator, Field, ValidationError, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings
 from sqlalchemy import make_url
 
 MAX_JSON_BODY_BYTES = 256_000
 CONNECT_TIMEOUT_SECONDS = 2
+
+
+def validate_rate_limit(value: str) -> str:
+    parse_many(value)
+    return value
+
+
+RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
 
 
 class Settings(BaseSettings):
@@ -23,18 +33,27 @@ class Settings(BaseSettings):
     trusted_proxy_count: int = Field(default=0, ge=0)
 
     sms_gateway_url: str | None = None
+    mail_default_sender: str | None = None
     mail_server: str | None = None
     mail_port: int = 587
     mail_use_tls: bool = True
     mail_username: str | None = None
     mail_password: str | None = None
-    mail_default_sender: str | None = None
 
-    rate_limit_sign_in_per_account: str = "10 per 15 minutes"
-    rate_limit_sign_in_per_address: str = "100 per 15 minutes"
-    rate_limit_code_per_account: str = "5 per hour"
-    rate_limit_code_per_address: str = "30 per hour"
-    rate_limit_feedback_per_account: str = "20 per day"
+    rate_limit_sign_in_per_account: RateLimit = "10 per 15 minutes"
+    rate_limit_sign_in_per_address: RateLimit = "100 per 15 minutes"
+    rate_limit_code_per_account: RateLimit = "5 per hour; 20 per day"
+    rate_limit_code_per_address: RateLimit = "30 per hour"
+    rate_limit_feedback_per_account: RateLimit = "20 per day"
+
+    @field_validator("mail_server")
+    @classmethod
+    def require_mail_settings(cls, value: str | None, info: ValidationInfo) -> str | None:
+        """Every email needs a sender, and a reminder email needs an unsubscribe link."""
+        names = [name for name in ("mail_default_sender", "public_url") if not info.data.get(name)]
+        if value and names:
+            raise ValueError(f"also requires {' and '.join(name.upper() for name in names)}")
+        return value
 
 
 def load_settings() -> Settings:
@@ -67,11 +86,12 @@ def build_flask_config(settings: Settings) -> dict[str, Any]:
         # A token is valid for as long as the session row that it names.
         "JWT_ACCESS_TOKEN_EXPIRES": False,
         "JWT_ENCODE_NBF": False,
+        # Derived, so that a keyed hash can never equal the signature of a token.
+        "KEYED_HASH_KEY": hmac.digest(settings.jwt_secret_key.encode(), b"keyed-hash", "sha256"),
         "RATELIMIT_STORAGE_URI": settings.redis_url,
         "RATELIMIT_STORAGE_OPTIONS": {
+            "key_prefix": f"{settings.redis_key_prefix}:limits",
             "socket_connect_timeout": CONNECT_TIMEOUT_SECONDS,
             "socket_timeout": CONNECT_TIMEOUT_SECONDS,
         },
-        "RATELIMIT_KEY_PREFIX": settings.redis_key_prefix,
-        "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
     }

@@ -1,7 +1,10 @@
 """Errors that services raise. `error_handlers` turns them into JSON responses."""
 
+import math
+import time
 from typing import Any
 
+from babel.dates import format_timedelta
 from pydantic import ValidationError
 
 from perkbell.schemas.errors import FieldError
@@ -36,6 +39,17 @@ class NotFoundError(ApiError):
 
 class ConflictError(ApiError):
     status_code = 409
+
+
+class RateLimitedError(ApiError):
+    """`reset_time` is the Unix time at which the exceeded limit admits requests again."""
+
+    status_code = 429
+
+    def __init__(self, reset_time: float) -> None:
+        self.retry_after_seconds = max(1, math.ceil(reset_time - time.time()))
+        delay = format_timedelta(self.retry_after_seconds, threshold=2, locale="en")
+        super().__init__("rate_limited", f"Too many attempts. Try again in {delay}.")
 
 
 class ServiceUnavailableError(ApiError):

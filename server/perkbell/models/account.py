@@ -72,7 +72,8 @@ class VerificationCode(Base):
     id: Mapped[PrimaryKey]
     purpose: Mapped[CodePurpose]
     recipient: Mapped[str]
-    code_hash: Mapped[str]
+    code_hash: Mapped[str | None]
+    """None until the task that sends the code has generated it."""
     attempt_count: Mapped[int] = mapped_column(default=0)
     expires_at: Mapped[datetime]
 

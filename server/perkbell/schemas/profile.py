@@ -7,6 +7,7 @@ from uuid import UUID
 from pydantic import MISSING, AfterValidator, Field
 
 from perkbell.domain.enums import Role
+from perkbell.models.account import DeletionStatus
 from perkbell.schemas.base import InputModel, OutputModel
 from perkbell.schemas.fields import ClockTime, EmptyAsNone, PastDate, TimeZoneName
 
@@ -35,6 +36,12 @@ class ProfileOutput(OutputModel):
     is_email_confirmed: bool
     is_onboarded: bool
     created_at: datetime
+
+
+class DeletionRequestOutput(OutputModel):
+    id: UUID
+    requested_at: datetime
+    status: DeletionStatus
 
 
 class ProfileUpdateInput(InputModel):

@@ -1,9 +1,25 @@
 """A member's own settings."""
 
-from perkbell.errors import InvalidFieldError
+from perkbell.errors import ConflictError, InvalidFieldError
 from perkbell.models import Profile
+from perkbell.models.account import CodePurpose
 from perkbell.schemas.profile import ProfileUpdateInput
 from perkbell.services.changes import begin_member_change, commit_member_change
+from perkbell.services.verification_codes import consume_code
+
+
+def get_email(profile: Profile) -> str:
+    if profile.email is None:
+        raise ConflictError("no_email", "The account signs in by phone and has no email.")
+    return profile.email
+
+
+def confirm_email(profile: Profile, code: str) -> Profile:
+    consume_code(CodePurpose.EMAIL_CONFIRMATION, get_email(profile), code)
+    begin_member_change(profile)
+    profile.is_email_confirmed = True
+    commit_member_change(profile, ["profile"])
+    return profile
 
 
 def update_profile(profile: Profile, body: ProfileUpdateInput) -> Profile:

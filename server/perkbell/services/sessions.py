@@ -52,6 +52,14 @@ def load_session_profile(session_id: UUID, user_id: UUID) -> Profile:
     return profile
 
 
+def delete_member_sessions(user_id: UUID, kept_session_id: UUID | None = None) -> list[UUID]:
+    """Return the deleted IDs. The caller commits, then passes them to `close_session_sockets`."""
+    statement = delete(AuthSession).where(
+        AuthSession.user_id == user_id, AuthSession.id.is_distinct_from(kept_session_id)
+    )
+    return list(db.session.scalars(statement.returning(AuthSession.id)))
+
+
 def revoke_session(session_id: UUID) -> None:
     db.session.execute(delete(AuthSession).where(AuthSession.id == session_id))
     db.session.commit()
