@@ -18,6 +18,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from perkbell.clock import get_now
 from perkbell.domain.enums import (
     Category,
     OrganizationType,
@@ -51,6 +52,10 @@ class CatalogRow(Base):
     version: Mapped[int] = mapped_column(default=1)
     """Counts edits of this row, to detect that two editors changed it at once."""
     updated_at: Mapped[CreationTime]
+
+    def increment_version(self) -> None:
+        self.version += 1
+        self.updated_at = get_now()
 
 
 class Organization(CatalogRow):

@@ -5,8 +5,9 @@ from datetime import datetime
 from enum import StrEnum, auto
 
 from sqlalchemy import CheckConstraint, ForeignKey
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
+from perkbell.models.account import Profile
 from perkbell.models.base import Base, CreationTime, PrimaryKey, UserReference
 from perkbell.models.catalog import TextList
 
@@ -60,3 +61,5 @@ class CatalogChange(Base):
     """A `ChangeAction` value."""
     field_names: Mapped[TextList]
     changed_at: Mapped[CreationTime]
+
+    editor: Mapped[Profile | None] = relationship(lazy="raise_on_sql")

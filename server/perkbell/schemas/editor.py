@@ -40,6 +40,10 @@ MAX_TIER_COUNT = 20
 
 RuleText = Annotated[str, StringConstraints(min_length=1, max_length=120)]
 Weekday = Annotated[int, Field(ge=1, le=7)]
+WeekdayList = Annotated[list[Weekday], Field(max_length=7), Deduplicated]
+ChannelList = Annotated[list[Channel], Field(min_length=1), Deduplicated]
+TierList = Annotated[list[TierName], Field(max_length=MAX_TIER_COUNT)]
+PrivilegeIdList = Annotated[list[UUID], Field(max_length=500), Deduplicated]
 
 
 def build_field_error(field: str, code: str, message: str) -> ValidationError:
@@ -56,7 +60,7 @@ class OrganizationInput(InputModel):
     brand_color: BrandColor | None = None
     description: Annotated[str, StringConstraints(max_length=2000)] = ""
     website_url: HttpsUrl
-    tiers: Annotated[list[TierName], Field(max_length=MAX_TIER_COUNT), DistinctTiers] = []
+    tiers: Annotated[TierList, DistinctTiers] = Field(default=[])
     status: NonDraftStatus = PublicationStatus.PUBLISHED
 
 
@@ -80,10 +84,10 @@ class PrivilegeInput(InputModel):
     campaign_id: UUID | None = None
     title: Title
     category: Category = Category.OTHER
-    rule_summary: Annotated[list[RuleText], Field(max_length=6)] = []
+    rule_summary: list[RuleText] = Field(default=[], max_length=6)
     terms: Annotated[str, StringConstraints(max_length=20_000)] = ""
-    eligible_tiers: Annotated[list[TierName], Field(max_length=MAX_TIER_COUNT), Deduplicated] = []
-    channels: Annotated[list[Channel], Field(min_length=1), Deduplicated] = list(Channel)
+    eligible_tiers: Annotated[TierList, Deduplicated] = Field(default=[])
+    channels: ChannelList = Field(default=list(Channel))
     valid_from: CalendarDate
     valid_to: CalendarDate | None = None
     renew_period: RenewPeriod = RenewPeriod.NONE
@@ -94,7 +98,7 @@ class PrivilegeInput(InputModel):
     value_amount: Amount | None = None
     currency: CurrencyCode | None = None
     is_credit: bool = False
-    valid_weekdays: Annotated[list[Weekday], Field(max_length=7), Deduplicated] = []
+    valid_weekdays: WeekdayList = Field(default=[])
     promo_code: Annotated[str | None, Field(max_length=40), EmptyAsNone] = None
     requires_enrollment: bool = False
     verification_date: PastDate | None = None
@@ -131,7 +135,7 @@ class BranchInput(InputModel):
     lat: Latitude
     lon: Longitude
     has_all_privileges: bool = True
-    privilege_ids: Annotated[list[UUID], Field(max_length=500), Deduplicated] = []
+    privilege_ids: PrivilegeIdList = Field(default=[])
     status: NonDraftStatus = PublicationStatus.PUBLISHED
 
 
@@ -147,7 +151,7 @@ class TierRenameInput(InputModel):
 
 
 class TierUpdateInput(UpdateInput):
-    tier_renames: Annotated[list[TierRenameInput], Field(max_length=MAX_TIER_COUNT)] = []
+    tier_renames: list[TierRenameInput] = Field(default_factory=list, max_length=MAX_TIER_COUNT)
 
 
 def create_update_model(

@@ -7,10 +7,8 @@ from babel.numbers import list_currencies
 from pydantic import AfterValidator, HttpUrl, StringConstraints, ValidationError
 from pydantic_core import PydanticCustomError
 
-from perkbell.domain.color import compute_contrast_with_white
+from perkbell.domain.color import MIN_TEXT_CONTRAST, compute_white_contrast
 from perkbell.domain.enums import PublicationStatus
-
-MIN_CONTRAST_RATIO = 4.5
 
 list_currency_codes = cache(list_currencies)
 
@@ -30,11 +28,12 @@ def validate_currency(value: str) -> str:
 
 
 def validate_contrast(value: str) -> str:
-    if compute_contrast_with_white(value) < MIN_CONTRAST_RATIO:
+    red, green, blue = bytes.fromhex(value.removeprefix("#"))
+    if compute_white_contrast((red, green, blue)) < MIN_TEXT_CONTRAST:
         raise PydanticCustomError(
             "low_contrast",
             "The contrast ratio with white must be at least {min_ratio}.",
-            {"min_ratio": MIN_CONTRAST_RATIO},
+            {"min_ratio": MIN_TEXT_CONTRAST},
         )
     return value
 

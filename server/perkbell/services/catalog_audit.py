@@ -6,10 +6,13 @@ from uuid import UUID
 from pydantic.alias_generators import to_camel
 from sqlalchemy import Text, Uuid, func, insert, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.orm import joinedload
 
 from perkbell.clock import get_now
 from perkbell.extensions import db
 from perkbell.models.editorial import CatalogChange, ChangeAction
+from perkbell.schemas.editor_listing import ChangeQuery
+from perkbell.services.listing import Page, fetch_page
 
 
 def record_catalog_changes(
@@ -25,3 +28,15 @@ def record_catalog_changes(
         CatalogChange.changed_at: literal(get_now()),
     }
     db.session.execute(insert(CatalogChange).from_select(list(columns), select(*columns.values())))
+
+
+def list_catalog_changes(query: ChangeQuery) -> Page[CatalogChange]:
+    """Return the changes of one row, newest first."""
+    statement = (
+        select(CatalogChange)
+        .options(joinedload(CatalogChange.editor))
+        .where(CatalogChange.row_id == query.row_id)
+    )
+    return fetch_page(
+        statement, CatalogChange, CatalogChange.changed_at, query.cursor, is_descending=True
+    )

@@ -2,7 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
-from typing import Generic, TypeVar
+from typing import Any, Generic, TypeVar
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, Text, and_, func, select, true, tuple_
@@ -11,9 +11,10 @@ from sqlalchemy.orm import InstrumentedAttribute, aliased
 
 from perkbell.extensions import db
 from perkbell.models.catalog import CatalogRow
+from perkbell.models.editorial import CatalogChange
 
 PAGE_SIZE = 30
-RowT = TypeVar("RowT", bound=CatalogRow)
+RowT = TypeVar("RowT", bound=CatalogRow | CatalogChange)
 
 
 @dataclass(frozen=True)
@@ -40,16 +41,19 @@ def build_search_condition(
 def fetch_page(
     statement: Select[RowT],
     model: type[RowT],
-    sort_column: InstrumentedAttribute[str],
+    sort_column: InstrumentedAttribute[Any],
     cursor: UUID | None,
+    *,
+    is_descending: bool = False,
 ) -> Page[RowT]:
     """Return the rows that follow the row with ID `cursor`. Catalog rows are never deleted."""
     if cursor is not None:
         cursor_row = aliased(model)
         sort_value = select(getattr(cursor_row, sort_column.key)).where(cursor_row.id == cursor)
-        statement = statement.where(
-            tuple_(sort_column, model.id) > tuple_(sort_value.scalar_subquery(), cursor)
-        )
-    rows = db.session.scalars(statement.order_by(sort_column, model.id).limit(PAGE_SIZE + 1)).all()
+        row_key = tuple_(sort_column, model.id)
+        cursor_key = tuple_(sort_value.scalar_subquery(), cursor)
+        statement = statement.where(row_key < cursor_key if is_descending else row_key > cursor_key)
+    order = [column.desc() if is_descending else column for column in (sort_column, model.id)]
+    rows = db.session.scalars(statement.order_by(*order).limit(PAGE_SIZE + 1)).all()
     items = rows[:PAGE_SIZE]
     return Page(items, items[-1].id if len(rows) > PAGE_SIZE else None)
