@@ -1,0 +1,1 @@
+"""Spreadsheet import and CSV export of branches and privileges."""

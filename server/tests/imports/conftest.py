@@ -1,0 +1,33 @@
+"""Fixtures that upload a file for one organization."""
+
+from functools import partial
+from io import BytesIO
+
+import pytest
+
+from dev.factories import OrganizationFactory
+
+
+@pytest.fixture
+def organization(app):
+    return OrganizationFactory(tiers=["Gold", "Platinum"])
+
+
+@pytest.fixture
+def upload_file(editor_client, organization):
+    def post_file(kind, content, **form):
+        file = BytesIO(content.encode() if isinstance(content, str) else content)
+        data = {"file": (file, "upload.csv"), "orgId": organization.id, "dryRun": "false", **form}
+        return editor_client.post(f"/editor/imports/{kind}", data=data)
+
+    return post_file
+
+
+@pytest.fixture
+def import_branches(upload_file):
+    return partial(upload_file, "branches")
+
+
+@pytest.fixture
+def import_privileges(upload_file):
+    return partial(upload_file, "privileges")
