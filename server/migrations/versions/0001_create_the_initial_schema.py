@@ -185,6 +185,7 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_branches_org_id_name_id"), "branches", ["org_id", "name", "id"], unique=False
     )
+    op.create_index(op.f("ix_branches_name_id"), "branches", ["name", "id"], unique=False)
     op.create_table(
         "campaigns",
         sa.Column("org_id", sa.Uuid(), nullable=False),
@@ -577,6 +578,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_catalog_changes_editor_id"), table_name="catalog_changes")
     op.drop_table("catalog_changes")
     op.drop_table("campaigns")
+    op.drop_index(op.f("ix_branches_name_id"), table_name="branches")
     op.drop_index(op.f("ix_branches_org_id_name_id"), table_name="branches")
     op.drop_index(op.f("ix_branches_org_id_lat_lon"), table_name="branches")
     op.drop_table("branches")

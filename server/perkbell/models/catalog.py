@@ -167,6 +167,7 @@ class Branch(CatalogRow):
         CheckConstraint("lon BETWEEN -180 AND 180", name="lon_range"),
         Index(None, "org_id", "lat", "lon"),
         Index(None, "org_id", "name", "id"),
+        Index(None, "name", "id"),
     )
 
     org_id: Mapped[OrganizationReference]
