@@ -10,6 +10,13 @@ from perkbell.schemas.base import InputModel, OutputModel
 from perkbell.schemas.profile import ProfileOutput
 
 
+def normalize_email(value: str) -> str:
+    """Refuse a local part that SMTP cannot carry, since no reset code could reach it."""
+    if not value.rpartition("@")[0].isascii():
+        raise ValueError("The part before the @-sign must be ASCII.")
+    return value.lower()
+
+
 def normalize_phone(value: str, info: ValidationInfo) -> str:
     """Return `value` in E.164. Without a country code it is a number of the `region` field."""
     error = PydanticCustomError("invalid_phone", "The value is not a complete phone number.")
@@ -27,7 +34,7 @@ def normalize_phone(value: str, info: ValidationInfo) -> str:
 Phone = Annotated[str, StringConstraints(max_length=40), AfterValidator(normalize_phone)]
 Region = Annotated[str, StringConstraints(max_length=3, to_upper=True)]
 Code = Annotated[str, StringConstraints(pattern=r"^[0-9]{6}$")]
-Email = Annotated[EmailStr, AfterValidator(str.lower)]
+Email = Annotated[EmailStr, AfterValidator(normalize_email)]
 Password = Annotated[str, StringConstraints(strip_whitespace=False, min_length=1, max_length=128)]
 NewPassword = Annotated[
     str, StringConstraints(strip_whitespace=False, min_length=8, max_length=128)

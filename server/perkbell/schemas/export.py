@@ -44,6 +44,9 @@ class ExportedReminder(ExportedPrivilegeRow):
     fire_at: datetime
     days_left: int
     status: ReminderStatus
+    is_inbox_only: bool
+    retry_at: datetime | None
+    notified_at: datetime | None
 
 
 class ExportedOfferClickEvent(OutputModel):

@@ -22,7 +22,7 @@ def sign_in_with_code(phone: str, code: str) -> SessionOutput:
     profile = db.session.scalars(
         insert(Profile)
         .values(phone=phone)
-        .on_conflict_do_update(index_elements=[Profile.phone], set_={"disabled_at": None})
+        .on_conflict_do_update(index_elements=[Profile.phone], set_={"phone": phone})
         .returning(Profile)
     ).one()
     return create_session(profile)

@@ -2,21 +2,13 @@ from datetime import timedelta
 
 import time_machine
 
-from dev.factories import PASSWORD
 from perkbell.clock import get_now
+from tests.support.accounts import register_member, sign_in
 from tests.support.clients import (
     create_signed_in_client,
     create_token_client,
     get_field_error_codes,
 )
-
-
-def register_member(client, email, password=PASSWORD):
-    return client.post("/auth/register", json={"email": email, "password": password})
-
-
-def sign_in(client, email, password=PASSWORD):
-    return client.post("/auth/login", json={"email": email, "password": password})
 
 
 def test_registration_returns_a_token_for_the_new_profile(anonymous_client):
@@ -47,6 +39,12 @@ def test_registration_names_each_invalid_field(anonymous_client):
         "email": "value_error",
         "password": "string_too_short",
     }
+
+
+def test_registration_refuses_an_email_that_smtp_cannot_carry(anonymous_client):
+    response = register_member(anonymous_client, "jürgen@example.com")
+
+    assert get_field_error_codes(response) == {"email": "value_error"}
 
 
 def test_spaces_around_a_password_are_significant(anonymous_client):
