@@ -1,3 +1,4 @@
+import re
 from threading import Thread
 from traceback import format_exception
 from types import SimpleNamespace
@@ -8,7 +9,13 @@ from werkzeug.serving import make_server
 
 from perkbell.gateways.interfaces import DeliveryError
 from perkbell.gateways.sms import HttpSmsGateway
-from tests.support.accounts import PHONE
+from tests.operations.processes import (
+    LoggedProcess,
+    build_environment,
+    get_procfile_command,
+    wait_until,
+)
+from tests.support.accounts import PHONE, request_phone_code, verify_phone_code
 
 
 @pytest.fixture
@@ -59,3 +66,21 @@ def test_refused_connection_raises_an_error_without_the_url(closed_port, monkeyp
         gateway.send(PHONE, "Hello")
 
     assert "key=secret" not in "".join(format_exception(error_info.value))
+
+
+def test_worker_delivers_a_working_code_and_does_not_log_it(
+    app, anonymous_client, settings, endpoint, tmp_path, monkeypatch
+):
+    monkeypatch.setitem(app.extensions["celery"].conf, "task_always_eager", False)
+    environment = build_environment(settings, SMS_GATEWAY_URL=f"http://{endpoint.host}/200")
+    command = [*get_procfile_command("worker"), "--concurrency=1"]
+
+    with LoggedProcess(command, environment, tmp_path / "worker.log") as worker:
+        request_phone_code(anonymous_client)
+        [request] = wait_until(lambda: endpoint.requests)
+
+    code = request.json["text"][:6]
+    log_text = worker.log_path.read_text()
+    assert verify_phone_code(anonymous_client, code).status_code == 200
+    assert "accounts.send_code" in log_text
+    assert not re.search(rf"{re.escape(PHONE)}|\b{code}\b", log_text)
