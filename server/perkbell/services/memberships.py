@@ -62,7 +62,7 @@ def create_membership(profile: Profile, body: MembershipInput) -> Membership:
 
     membership = Membership(user_id=profile.id, **body.model_dump())
     db.session.add(membership)
-    commit_member_change(profile, ["memberships", "catalog"])
+    commit_member_change(profile, ["memberships", "catalog"], org_id=membership.org_id)
     return membership
 
 
@@ -75,12 +75,13 @@ def update_membership(
         validate_tier(lock_organization_tiers(membership.org_id), body.tier)
     for name, value in body.model_dump(exclude_unset=True).items():
         setattr(membership, name, value)
-    commit_member_change(profile, ["memberships"])
+    commit_member_change(profile, ["memberships"], org_id=membership.org_id)
     return membership
 
 
 def delete_membership(profile: Profile, membership_id: UUID) -> None:
     """The database cascades the deletion to the membership's states and usage events."""
     begin_member_change(profile)
-    db.session.delete(load_membership(profile.id, membership_id))
-    commit_member_change(profile, ["memberships", "catalog", "states"])
+    membership = load_membership(profile.id, membership_id)
+    db.session.delete(membership)
+    commit_member_change(profile, ["memberships", "catalog", "states"], org_id=membership.org_id)

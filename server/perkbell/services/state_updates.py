@@ -23,6 +23,7 @@ from perkbell.schemas.states import (
     StateInput,
     StateOutput,
     UsageEventInput,
+    UsageEventOutput,
 )
 from perkbell.services.changes import begin_member_change, commit_member_change
 from perkbell.services.eligibility import IS_PRIVILEGE_VISIBLE
@@ -133,6 +134,7 @@ def update_state(profile: Profile, privilege_id: UUID, body: StateInput) -> Stat
         insert_offer_click(profile.id, privilege, body.offer_click_event)
 
     commit_member_change(profile, ["states"], privilege_id)
+    event_outputs = [UsageEventOutput.model_validate(event) for event in events]
     return build_state_output(
-        profile, state, privilege.rule, membership.membership_start_date, events
+        profile, state, privilege.rule, membership.membership_start_date, event_outputs
     )

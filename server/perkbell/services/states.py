@@ -1,11 +1,12 @@
 """Reads a member's privilege states, with the fields that derive from usage events."""
 
 from collections import defaultdict
-from collections.abc import Sequence
 from datetime import date
+from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import bindparam, func, select
+from sqlalchemy import Executable, Row, bindparam, func, select
+from sqlalchemy.orm import Bundle
 
 from perkbell.clock import get_today
 from perkbell.domain.period import PrivilegeRule, select_anchor_date
@@ -19,6 +20,7 @@ from perkbell.models import (
     UsageEvent,
     UserPrivilegeState,
 )
+from perkbell.schemas.base import OutputModel
 from perkbell.schemas.states import (
     OfferClickTotalOutput,
     StateListOutput,
@@ -26,17 +28,25 @@ from perkbell.schemas.states import (
     UsageEventOutput,
 )
 
-RULE_COLUMNS = [getattr(Privilege, name) for name in PrivilegeRule._fields]
+OutputT = TypeVar("OutputT", bound=OutputModel)
 
+RULE_COLUMNS = [getattr(Privilege, name) for name in PrivilegeRule._fields]
+STORED_FIELD_NAMES = ["id", "privilege_id", "remind", "dismissed", "is_enrolled"]
+
+# Columns, not entities: a year of events is too many rows to build an ORM object for each.
 SELECT_STATES = (
-    select(UserPrivilegeState, Membership.membership_start_date, *RULE_COLUMNS)
-    .join(Membership, Membership.id == UserPrivilegeState.membership_id)
+    select(
+        Bundle("state", *(getattr(UserPrivilegeState, name) for name in STORED_FIELD_NAMES)),
+        Membership.membership_start_date,
+        *RULE_COLUMNS,
+    )
+    .join_from(UserPrivilegeState, Membership)
     .join(Privilege, Privilege.id == UserPrivilegeState.privilege_id)
     .where(UserPrivilegeState.user_id == bindparam("user_id"))
     .order_by(UserPrivilegeState.privilege_id)
 )
 SELECT_USAGE_EVENTS = (
-    select(UsageEvent)
+    select(*(getattr(UsageEvent, name) for name in UsageEventOutput.model_fields))
     .where(UsageEvent.user_id == bindparam("user_id"))
     .order_by(UsageEvent.used_at, UsageEvent.id)
 )
@@ -52,12 +62,19 @@ SELECT_OFFER_CLICK_TOTALS = (
 )
 
 
+def fetch_outputs(model: type[OutputT], statement: Executable, user_id: UUID) -> list[OutputT]:
+    result = db.session.execute(statement, {"user_id": user_id})
+    names = list(result.keys())
+    # pydantic reads a dictionary many times faster than the attributes of a `Row`.
+    return [model.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
+
+
 def build_state_output(
     profile: Profile,
-    state: UserPrivilegeState,
+    state: UserPrivilegeState | Row[Any],
     rule: PrivilegeRule,
     membership_start_date: date | None,
-    events: Sequence[UsageEvent],
+    events: list[UsageEventOutput],
 ) -> StateOutput:
     anchor = select_anchor_date(rule, membership_start_date, profile.birth_date)
     evaluation = evaluate_privilege(rule, anchor, events, get_today(profile.time_zone))
@@ -72,16 +89,16 @@ def build_state_output(
         last_used_at=max(
             (event.used_at for event in events if not event.is_reverted), default=None
         ),
-        usage_events=[UsageEventOutput.model_validate(event) for event in events],
+        usage_events=events,
     )
 
 
 def list_states(profile: Profile) -> StateListOutput:
-    parameters = {"user_id": profile.id}
-    events_by_privilege_id: defaultdict[UUID, list[UsageEvent]] = defaultdict(list)
-    for event in db.session.scalars(SELECT_USAGE_EVENTS, parameters):
+    events_by_privilege_id: defaultdict[UUID, list[UsageEventOutput]] = defaultdict(list)
+    for event in fetch_outputs(UsageEventOutput, SELECT_USAGE_EVENTS, profile.id):
         events_by_privilege_id[event.privilege_id].append(event)
 
+    state_rows = db.session.execute(SELECT_STATES, {"user_id": profile.id}).all()
     items = [
         build_state_output(
             profile,
@@ -90,12 +107,7 @@ def list_states(profile: Profile) -> StateListOutput:
             membership_start_date,
             events_by_privilege_id[state.privilege_id],
         )
-        for state, membership_start_date, *rule_values in db.session.execute(
-            SELECT_STATES, parameters
-        )
+        for state, membership_start_date, *rule_values in state_rows
     ]
-    offer_click_totals = [
-        OfferClickTotalOutput.model_validate(row)
-        for row in db.session.execute(SELECT_OFFER_CLICK_TOTALS, parameters)
-    ]
+    offer_click_totals = fetch_outputs(OfferClickTotalOutput, SELECT_OFFER_CLICK_TOTALS, profile.id)
     return StateListOutput(items=items, offer_click_totals=offer_click_totals)
