@@ -4,12 +4,21 @@ from uuid import UUID
 
 from apiflask import APIBlueprint
 
-from perkbell.authentication import require_member
+from perkbell.authentication import get_current_profile, require_member
 from perkbell.models import Privilege
 from perkbell.schemas.catalog import PrivilegeDetailOutput
+from perkbell.schemas.privileges import PrivilegePageOutput, PrivilegeSearchQuery
 from perkbell.services import privileges
 
 blueprint = APIBlueprint("privileges", __name__, url_prefix="/privileges")
+
+
+@blueprint.get("")
+@require_member
+@blueprint.input(PrivilegeSearchQuery, location="query", arg_name="query")
+@blueprint.output(PrivilegePageOutput)
+def search_privileges(query: PrivilegeSearchQuery) -> PrivilegePageOutput:
+    return privileges.search_privileges(get_current_profile(), query)
 
 
 @blueprint.get("/<uuid:privilege_id>")

@@ -50,7 +50,8 @@ def render_square(image: Image.Image) -> Image.Image:
     opaque_image = Image.new("RGB", scaled_image.size, "white")
     opaque_image.paste(scaled_image, mask=scaled_image)
     square_size = (LOGO_SIDE_PIXELS, LOGO_SIDE_PIXELS)
-    return ImageOps.pad(opaque_image, square_size, color=opaque_image.getpixel((0, 0)))
+    corner_color = cast(RgbColor, opaque_image.getpixel((0, 0)))
+    return ImageOps.pad(opaque_image, square_size, color=corner_color)
 
 
 def decode_logo(content: bytes) -> Image.Image | InvalidFieldError:

@@ -1,14 +1,19 @@
 """Privileges beyond the member's own organizations."""
 
+from datetime import date
 from uuid import UUID
 
-from sqlalchemy import select
-from sqlalchemy.orm import joinedload
+from sqlalchemy import ColumnElement, and_, any_, func, or_, select
+from sqlalchemy.orm import aliased, contains_eager, joinedload
 
+from perkbell.clock import get_today
+from perkbell.domain.enums import PublicationStatus, RenewAnchor, RenewPeriod
 from perkbell.errors import NotFoundError
 from perkbell.extensions import db
-from perkbell.models import Privilege
+from perkbell.models import Membership, Organization, Privilege, Profile
+from perkbell.schemas.privileges import PrivilegePageOutput, PrivilegeSearchQuery
 from perkbell.services.eligibility import IS_PRIVILEGE_VISIBLE
+from perkbell.services.listing import build_search_condition, fetch_page
 
 
 def load_privilege(privilege_id: UUID) -> Privilege:
@@ -20,3 +25,47 @@ def load_privilege(privilege_id: UUID) -> Privilege:
     if privilege is None:
         raise NotFoundError("Privilege")
     return privilege
+
+
+def build_not_ended_condition(today: date) -> ColumnElement[bool]:
+    """A single window that starts on `valid_from` can end before `valid_to`."""
+    return and_(
+        or_(Privilege.valid_to.is_(None), Privilege.valid_to >= today),
+        or_(
+            Privilege.window_days.is_(None),
+            Privilege.renew_period != RenewPeriod.NONE,
+            Privilege.renew_anchor != RenewAnchor.VALID_FROM,
+            Privilege.valid_from + Privilege.window_days > today,
+        ),
+    )
+
+
+def build_word_condition(word: str) -> ColumnElement[bool]:
+    """Compare with an array of organizations, not the joined row, so that indexes apply."""
+    organization = aliased(Organization)
+    org_ids = select(organization.id).where(build_search_condition(organization.search_text, word))
+    return or_(
+        build_search_condition(Privilege.search_text, word),
+        Privilege.org_id == any_(func.array(org_ids.scalar_subquery())),
+    )
+
+
+def search_privileges(profile: Profile, query: PrivilegeSearchQuery) -> PrivilegePageOutput:
+    statement = (
+        select(Privilege)
+        .join(Privilege.organization)
+        .options(contains_eager(Privilege.organization))
+        .where(
+            Organization.status == PublicationStatus.PUBLISHED,
+            Privilege.status == PublicationStatus.PUBLISHED,
+            Privilege.org_id.not_in(
+                select(Membership.org_id).where(Membership.user_id == profile.id)
+            ),
+            build_not_ended_condition(get_today(profile.time_zone)),
+            *map(build_word_condition, query.q.split()),
+        )
+    )
+    if query.category:
+        statement = statement.where(Privilege.category == query.category)
+    page = fetch_page(statement, Privilege, Privilege.title, query.cursor)
+    return PrivilegePageOutput.model_validate(page)
