@@ -5,6 +5,7 @@ from pathlib import Path
 from typing import Any
 
 from apiflask import APIFlask
+from flask.json.provider import DefaultJSONProvider
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from perkbell.blueprints import BLUEPRINTS
@@ -25,7 +26,18 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 logger = logging.getLogger(__name__)
 
 
+class JsonProvider(DefaultJSONProvider):
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        """Flask treats only a ValueError as a malformed body."""
+        try:
+            return super().loads(s, **kwargs)
+        except RecursionError as error:
+            raise ValueError("The JSON is nested too deeply.") from error
+
+
 class Application(APIFlask):
+    json_provider_class = JsonProvider
+
     def log_exception(self, exc_info: Any) -> None:
         """Flask's own message quotes the path, which can hold a token."""
         logger.error("Unhandled exception", exc_info=exc_info)

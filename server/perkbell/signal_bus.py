@@ -60,7 +60,7 @@ class SignalBus:
     def _receive_messages(
         self, handle_message: Callable[[bytes], None], handle_recovery: Callable[[], None]
     ) -> NoReturn:
-        with self.redis.pubsub() as subscription:  # type: ignore[no-untyped-call]
+        with self.redis.pubsub() as subscription:
             subscription.subscribe(self.channel)
             while True:
                 message = subscription.get_message(timeout=PING_INTERVAL_SECONDS)
