@@ -466,6 +466,9 @@ def upgrade() -> None:
         ),
     )
     op.create_index(
+        op.f("ix_reminders_privilege_id_due_date"), "reminders", ["privilege_id", "due_date"]
+    )
+    op.create_index(
         op.f("ix_reminders_fire_at"),
         "reminders",
         ["fire_at"],

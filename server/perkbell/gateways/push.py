@@ -4,7 +4,8 @@ from datetime import datetime
 from uuid import UUID
 
 from perkbell.authentication import get_current_profile
-from perkbell.services.live_updates import signal_member
+from perkbell.services.live_updates import send_member_event
+from perkbell.services.reminders.emails import send_reminder_email
 
 
 class SocketPushGateway:
@@ -12,4 +13,5 @@ class SocketPushGateway:
         get_current_profile().push_token = token
 
     def send(self, user_id: UUID, title: str, body: str, fire_at: datetime) -> None:
-        signal_member(user_id, ["reminders"])
+        send_member_event(user_id, "reminder", {"title": title, "body": body, "fireAt": fire_at})
+        send_reminder_email(user_id, title, body, fire_at)

@@ -14,6 +14,7 @@ class Reminder(Base):
     __tablename__ = "reminders"
     __table_args__ = (
         UniqueConstraint("user_id", "due_date", "privilege_id"),
+        Index(None, "privilege_id", "due_date"),
         Index(None, "fire_at", postgresql_where=text("status IN ('scheduled', 'failed')")),
     )
 

@@ -3,7 +3,7 @@
 from datetime import date, datetime
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import ConfigDict, Field
 
 from perkbell.domain.enums import ReminderKind, ReminderStatus
 from perkbell.schemas.base import InputModel, OutputModel, PageOutput
@@ -38,4 +38,7 @@ class InstallationInput(InputModel):
 
 
 class UnsubscribeQuery(InputModel):
+    # Mail services append their own parameters to links.
+    model_config = ConfigDict(extra="ignore")
+
     token: str = Field(default="", max_length=200)

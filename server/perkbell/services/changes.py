@@ -9,7 +9,16 @@ from perkbell.extensions import db
 from perkbell.models import Organization, Profile
 from perkbell.models.catalog import generate_revision
 from perkbell.services.live_updates import Resource, signal_member, signal_organization_members
+from perkbell.services.reminders.schedule import get_clock_settings
+from perkbell.services.reminders.storage import reschedule_member
 from perkbell.services.sessions import build_ended_session_error
+from perkbell.task_queue import enqueue_task
+
+RESCHEDULE_ORGANIZATION_TASK = "reminders.reschedule_organization"
+
+
+def get_reminder_settings(profile: Profile) -> tuple[object, ...]:
+    return (*get_clock_settings(profile), profile.birth_date, *profile.reminder_lead_days)
 
 
 def begin_member_change(profile: Profile) -> None:
@@ -22,14 +31,25 @@ def begin_member_change(profile: Profile) -> None:
     )
     if locked_profile is None:
         raise build_ended_session_error(profile.id)
+    db.session.info["initial_reminder_settings"] = get_reminder_settings(profile)
 
 
 def commit_member_change(
-    profile: Profile, resources: list[Resource], privilege_id: UUID | None = None
+    profile: Profile,
+    resources: list[Resource],
+    privilege_id: UUID | None = None,
+    org_id: UUID | None = None,
 ) -> None:
-    """Commit and signal the member's phones. `privilege_id` names the only affected privilege."""
+    """Reschedule the member's reminders, commit, and signal the member's phones.
+
+    `privilege_id` or `org_id` names the only affected privilege or organization.
+    """
+    initial_settings = db.session.info.pop("initial_reminder_settings", None)
+    if resources != ["profile"] or get_reminder_settings(profile) != initial_settings:
+        reschedule_member(profile, privilege_id, org_id)
+        resources = [*resources, "reminders"]
     db.session.commit()
-    signal_member(profile.id, [*resources, "reminders"])
+    signal_member(profile.id, resources)
 
 
 def begin_catalog_change(org_id: UUID) -> Organization:
@@ -46,4 +66,6 @@ def commit_catalog_change(organization: Organization) -> None:
     """Commit an edit of the organization, its campaigns or its privileges, and publish it."""
     organization.catalog_revision = generate_revision()
     db.session.commit()
+    # If the broker is down, the dispatcher cancels stale rows and the daily job adds missing ones.
+    enqueue_task(RESCHEDULE_ORGANIZATION_TASK, str(organization.id))
     signal_organization_members(organization.id, ["catalog", "memberships", "reminders"])

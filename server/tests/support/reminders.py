@@ -4,6 +4,7 @@ from datetime import UTC, date, datetime, timedelta
 
 from dev.factories import MembershipFactory, OrganizationFactory, PrivilegeFactory
 from perkbell.models import Reminder
+from perkbell.tasks.reminders import start_dispatch
 from tests.support.database import list_rows
 
 TODAY = date(2027, 3, 10)
@@ -22,3 +23,12 @@ def create_expiring_privilege(profile, days_left=5, **attributes):
 def list_statuses(**filters):
     rows = sorted(list_rows(Reminder, **filters), key=lambda row: row.due_date)
     return [row.status for row in rows]
+
+
+def call_in_context(app, function):
+    with app.app_context():
+        return function()
+
+
+def dispatch_due_reminders():
+    start_dispatch.delay()

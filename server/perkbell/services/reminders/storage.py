@@ -3,13 +3,13 @@
 Every writer of a member's rows holds a lock on that member's profile.
 """
 
-from collections.abc import Iterable, Mapping
+from collections.abc import Iterable, Sequence
 from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import Row, Uuid, any_, bindparam, select, text, update
+from sqlalchemy import Uuid, any_, bindparam, select, text, update
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from perkbell.clock import get_now
@@ -25,20 +25,22 @@ from perkbell.services.reminders.schedule import (
     resolve_matches,
 )
 
+StoredRow = Sequence[Any]
+"""The fields of `ScheduledReminder`, then the row's ID and status."""
+
 STORED_HORIZON_DAYS = 3
 """Today and the next 48 hours: 10:00 has passed east of UTC+4 when the daily job runs."""
 
 SELECT_STORED_ROWS = select(
     *(getattr(Reminder, name) for name in ScheduledReminder._fields), Reminder.id, Reminder.status
-).where(
-    Reminder.user_id == any_(bindparam("user_ids", type_=ARRAY(Uuid))),
-    Reminder.due_date >= bindparam("first_date"),
-    Reminder.status != ReminderStatus.CANCELLED,
-)
-SELECT_ORGANIZATION_ROWS = SELECT_STORED_ROWS.join(Privilege).where(
+).where(Reminder.due_date >= bindparam("first_date"), Reminder.status != ReminderStatus.CANCELLED)
+SELECT_MEMBER_ROWS = SELECT_STORED_ROWS.where(Reminder.user_id == bindparam("user_id"))
+SELECT_MEMBER_ORGANIZATION_ROWS = SELECT_MEMBER_ROWS.join(Privilege).where(
     Privilege.org_id == bindparam("org_id")
 )
-SELECT_PRIVILEGE_ROWS = SELECT_STORED_ROWS.where(Reminder.privilege_id == bindparam("privilege_id"))
+SELECT_MEMBER_PRIVILEGE_ROWS = SELECT_MEMBER_ROWS.where(
+    Reminder.privilege_id == bindparam("privilege_id")
+)
 
 # One JSON parameter holds any number of rows, and is far cheaper to bind than a VALUES list.
 UPSERT_ROWS = text("""
@@ -66,29 +68,26 @@ def update_rows(reminder_ids: list[UUID], **values: Any) -> None:
         )
 
 
-def load_stored_rows(
-    first_date_by_user_id: Mapping[UUID, date],
-    privilege_id: UUID | None = None,
-    org_id: UUID | None = None,
-) -> list[Row[Any]]:
-    """Return the rows from each member's first date on. The dispatcher checks earlier ones."""
-    statement = SELECT_STORED_ROWS
+def load_member_rows(
+    user_id: UUID, first_date: date, privilege_id: UUID | None, org_id: UUID | None
+) -> Sequence[StoredRow]:
+    """Rows that were due before `first_date` are left to the dispatcher's check."""
+    statement = SELECT_MEMBER_ROWS
     if privilege_id:
-        statement = SELECT_PRIVILEGE_ROWS
+        statement = SELECT_MEMBER_PRIVILEGE_ROWS
     elif org_id:
-        statement = SELECT_ORGANIZATION_ROWS
+        statement = SELECT_MEMBER_ORGANIZATION_ROWS
     parameters = {
-        "user_ids": list(first_date_by_user_id),
-        "first_date": min(first_date_by_user_id.values()),
+        "user_id": user_id,
+        "first_date": first_date,
         "privilege_id": privilege_id,
         "org_id": org_id,
     }
-    rows = db.session.execute(statement, parameters).all()
-    return [row for row in rows if row.due_date >= first_date_by_user_id[row.user_id]]
+    return db.session.execute(statement, parameters).all()
 
 
 def store_reminders(
-    reminders: Iterable[ScheduledReminder], stored_rows: Iterable[Row[Any]], now: datetime
+    reminders: Iterable[ScheduledReminder], stored_rows: Iterable[StoredRow], now: datetime
 ) -> None:
     """Write only the differences. A sent row is final, and a failed one awaits its retry."""
     unstored_by_key = {(item.user_id, item.due_date, item.privilege_id): item for item in reminders}
@@ -119,6 +118,6 @@ def reschedule_member(
     entitlements = load_entitlements(profile, privilege_id, org_id)
     store_reminders(
         resolve_matches(list_matches(profile, entitlements, date_range)),
-        load_stored_rows({profile.id: date_range[0]}, privilege_id, org_id),
+        load_member_rows(profile.id, date_range[0], privilege_id, org_id),
         now,
     )
