@@ -23,6 +23,8 @@ keepalive = 75
 graceful_timeout = 20
 # The application logs each request itself, without the query string.
 accesslog = None
+# Unused, and every instance of one user would bind the same path.
+control_socket_disable = True
 
 
 def close_sockets_at_shutdown(worker: Worker) -> None:
