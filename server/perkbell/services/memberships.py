@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from perkbell.domain.enums import PublicationStatus
 from perkbell.errors import ConflictError, InvalidFieldError, NotFoundError
@@ -14,17 +14,21 @@ from perkbell.services.changes import begin_member_change, commit_member_change
 
 MAX_MEMBERSHIP_COUNT = 200
 
+IS_OWN_MEMBERSHIP = Membership.user_id == bindparam("user_id")
+SELECT_MEMBERSHIPS = select(Membership).where(IS_OWN_MEMBERSHIP).order_by(Membership.added_at)
+SELECT_MEMBERSHIP = select(Membership).where(IS_OWN_MEMBERSHIP, Membership.id == bindparam("id"))
+SELECT_ORG_IDS = select(Membership.org_id).where(IS_OWN_MEMBERSHIP)
+SELECT_ORGANIZATION_FOR_SHARE = (
+    select(Organization).where(Organization.id == bindparam("id")).with_for_update(read=True)
+)
+
 
 def list_memberships(user_id: UUID) -> Sequence[Membership]:
-    return db.session.scalars(
-        select(Membership).where(Membership.user_id == user_id).order_by(Membership.added_at)
-    ).all()
+    return db.session.scalars(SELECT_MEMBERSHIPS, {"user_id": user_id}).all()
 
 
 def load_membership(user_id: UUID, membership_id: UUID) -> Membership:
-    membership = db.session.scalar(
-        select(Membership).where(Membership.id == membership_id, Membership.user_id == user_id)
-    )
+    membership = db.session.scalar(SELECT_MEMBERSHIP, {"user_id": user_id, "id": membership_id})
     if membership is None:
         raise NotFoundError("Membership")
     return membership
@@ -32,7 +36,7 @@ def load_membership(user_id: UUID, membership_id: UUID) -> Membership:
 
 def lock_organization_tiers(org_id: UUID) -> Organization:
     """Take a share lock, so that an editor cannot rename a tier between its check and its use."""
-    organization = db.session.get(Organization, org_id, with_for_update={"read": True})
+    organization = db.session.scalar(SELECT_ORGANIZATION_FOR_SHARE, {"id": org_id})
     if organization is None:
         raise NotFoundError("Organization")
     return organization
@@ -47,9 +51,7 @@ def validate_tier(organization: Organization, tier: str | None) -> None:
 
 def create_membership(profile: Profile, body: MembershipInput) -> Membership:
     begin_member_change(profile)
-    org_ids = db.session.scalars(
-        select(Membership.org_id).where(Membership.user_id == profile.id)
-    ).all()
+    org_ids = db.session.scalars(SELECT_ORG_IDS, {"user_id": profile.id}).all()
     if body.org_id in org_ids:
         raise ConflictError("duplicate_membership", "A membership with this orgId exists.")
     if len(org_ids) >= MAX_MEMBERSHIP_COUNT:

@@ -3,7 +3,8 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import exists, func, or_, select
+from sqlalchemy import Uuid, any_, bindparam, exists, func, or_, select
+from sqlalchemy.dialects.postgresql import ARRAY
 
 from perkbell.domain.enums import Channel, PublicationStatus
 from perkbell.errors import NotFoundError
@@ -20,17 +21,19 @@ from perkbell.schemas.catalog import (
 from perkbell.services.eligibility import IS_PRIVILEGE_VISIBLE
 from perkbell.services.listing import build_search_condition, fetch_page
 
+SELECT_PRIVILEGE_COUNTS = (
+    select(Privilege.org_id, func.count())
+    .where(
+        Privilege.org_id == any_(bindparam("org_ids", type_=ARRAY(Uuid))),
+        Privilege.status == PublicationStatus.PUBLISHED,
+        or_(Privilege.valid_to.is_(None), Privilege.valid_to >= bindparam("today")),
+    )
+    .group_by(Privilege.org_id)
+)
+
 
 def count_current_privileges(org_ids: list[UUID], today: date) -> dict[UUID, int]:
-    rows = db.session.execute(
-        select(Privilege.org_id, func.count())
-        .where(
-            Privilege.org_id.in_(org_ids),
-            Privilege.status == PublicationStatus.PUBLISHED,
-            or_(Privilege.valid_to.is_(None), Privilege.valid_to >= today),
-        )
-        .group_by(Privilege.org_id)
-    )
+    rows = db.session.execute(SELECT_PRIVILEGE_COUNTS, {"org_ids": org_ids, "today": today})
     return dict(rows.all())
 
 

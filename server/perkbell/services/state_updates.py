@@ -3,7 +3,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import and_, or_, select
+from sqlalchemy import and_, bindparam, or_, select
 from sqlalchemy.dialects.postgresql import insert
 
 from perkbell.domain.period import select_anchor_date
@@ -31,24 +31,42 @@ from perkbell.services.states import build_state_output
 
 FLAG_NAMES = {"remind", "dismissed", "is_enrolled"}
 
+SELECT_STATE = (
+    select(UserPrivilegeState, Privilege, Membership)
+    .select_from(Privilege)
+    .join(Membership, Membership.org_id == Privilege.org_id)
+    .outerjoin(
+        UserPrivilegeState,
+        and_(
+            UserPrivilegeState.user_id == Membership.user_id,
+            UserPrivilegeState.privilege_id == Privilege.id,
+        ),
+    )
+    .where(
+        Privilege.id == bindparam("privilege_id"),
+        Membership.user_id == bindparam("user_id"),
+        IS_PRIVILEGE_VISIBLE,
+    )
+)
+SELECT_USAGE_EVENTS = (
+    select(UsageEvent)
+    .where(
+        UsageEvent.user_id == bindparam("user_id"),
+        or_(
+            UsageEvent.privilege_id == bindparam("privilege_id"),
+            UsageEvent.id == bindparam("event_id"),
+        ),
+    )
+    .order_by(UsageEvent.used_at, UsageEvent.id)
+)
+
 
 def load_state(
     user_id: UUID, privilege_id: UUID
 ) -> tuple[UserPrivilegeState, Privilege, Membership]:
     """Ignore tier, dates and archiving: a use made offline arrives after they may have changed."""
-    row = db.session.execute(
-        select(UserPrivilegeState, Privilege, Membership)
-        .select_from(Privilege)
-        .join(Membership, Membership.org_id == Privilege.org_id)
-        .outerjoin(
-            UserPrivilegeState,
-            and_(
-                UserPrivilegeState.user_id == user_id,
-                UserPrivilegeState.privilege_id == Privilege.id,
-            ),
-        )
-        .where(Privilege.id == privilege_id, Membership.user_id == user_id, IS_PRIVILEGE_VISIBLE)
-    ).one_or_none()
+    parameters = {"user_id": user_id, "privilege_id": privilege_id}
+    row = db.session.execute(SELECT_STATE, parameters).one_or_none()
     if row is None:
         raise NotFoundError("Privilege")
     state, privilege, membership = row
@@ -61,14 +79,8 @@ def load_state(
 
 
 def load_usage_events(user_id: UUID, privilege_id: UUID, event_id: UUID | None) -> list[UsageEvent]:
-    events = db.session.scalars(
-        select(UsageEvent)
-        .where(
-            UsageEvent.user_id == user_id,
-            or_(UsageEvent.privilege_id == privilege_id, UsageEvent.id == event_id),
-        )
-        .order_by(UsageEvent.used_at, UsageEvent.id)
-    ).all()
+    parameters = {"user_id": user_id, "privilege_id": privilege_id, "event_id": event_id}
+    events = db.session.scalars(SELECT_USAGE_EVENTS, parameters).all()
     if any(event.privilege_id != privilege_id for event in events):
         message = f"Usage event {event_id} belongs to another privilege."
         raise InvalidFieldError("usageEvent.id", "id_in_use", message)
