@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from apiflask import APIBlueprint
+from flask import Response
 
 from perkbell.authentication import get_current_profile, require_member
 from perkbell.models import Privilege
@@ -17,8 +18,9 @@ blueprint = APIBlueprint("privileges", __name__, url_prefix="/privileges")
 @require_member
 @blueprint.input(PrivilegeSearchQuery, location="query", arg_name="query")
 @blueprint.output(PrivilegePageOutput)
-def search_privileges(query: PrivilegeSearchQuery) -> PrivilegePageOutput:
-    return privileges.search_privileges(get_current_profile(), query)
+def search_privileges(query: PrivilegeSearchQuery) -> Response:
+    page = privileges.search_privileges(get_current_profile(), query)
+    return Response(page.model_dump_json(by_alias=True), mimetype="application/json")
 
 
 @blueprint.get("/<uuid:privilege_id>")

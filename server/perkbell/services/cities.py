@@ -3,6 +3,7 @@
 import sqlite3
 import subprocess
 import sys
+from functools import lru_cache
 from pathlib import Path
 from threading import Condition
 
@@ -13,6 +14,7 @@ from perkbell.schemas.nearby import CityListOutput, CityOutput
 from perkbell.services import city_index
 
 MAX_CITY_COUNT = 10
+MAX_CACHED_SEARCH_COUNT = 256
 IMPORT_ROOT = Path(__file__).parent.parent.parent
 
 # SQLite takes `name` from the row that has the minimum: a primary name, else the shortest.
@@ -51,12 +53,9 @@ def load_city_index() -> sqlite3.Connection:
     return connection
 
 
-def search_cities(query_text: str) -> CityListOutput:
-    key = city_index.build_search_key(query_text)
-    if not key:
-        return CityListOutput(items=[])
-    # Return the PostgreSQL connection to the pool: a worker's first search waits for the index.
-    db.session.close()
+@lru_cache(maxsize=MAX_CACHED_SEARCH_COUNT)
+def find_cities(key: str) -> CityListOutput:
+    """Cached because the shortest prefixes are both the most frequent and the slowest."""
     city_by_id: dict[int, CityOutput] = {}
     for statement in STATEMENTS_BY_RELEVANCE:
         for row in load_city_index().execute(statement, {"key": key, "limit": MAX_CITY_COUNT}):
@@ -64,3 +63,10 @@ def search_cities(query_text: str) -> CityListOutput:
         if len(city_by_id) >= MAX_CITY_COUNT:
             break
     return CityListOutput(items=list(city_by_id.values())[:MAX_CITY_COUNT])
+
+
+def search_cities(query_text: str) -> CityListOutput:
+    # Return the PostgreSQL connection to the pool: a worker's first search waits for the index.
+    db.session.close()
+    key = city_index.build_search_key(query_text)
+    return find_cities(key) if key else CityListOutput(items=[])

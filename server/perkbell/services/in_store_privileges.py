@@ -6,6 +6,7 @@ evaluates only the privileges that depend on the member's own usage or dates.
 
 from collections import defaultdict
 from datetime import date
+from functools import lru_cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
@@ -29,6 +30,7 @@ from perkbell.services.eligibility import IS_PRIVILEGE_ELIGIBLE
 from perkbell.services.states import RULE_COLUMNS
 
 MAX_CACHED_OFFER_COUNT = 50_000
+MAX_CACHED_EVALUATION_COUNT = 10_000
 
 # IDs are selected as text: they end up in JSON, and building a UUID object for each is slow.
 SELECT_MEMBERSHIPS = (
@@ -125,6 +127,13 @@ def load_tier_offers(user_id: UUID, org_ids: list[str], today: date) -> dict[str
     return offers_by_org_id
 
 
+@lru_cache(maxsize=MAX_CACHED_EVALUATION_COUNT)
+def is_privilege_available(
+    rule: PrivilegeRule, anchor: date | None, usages: tuple[UsageRecord, ...], today: date
+) -> bool:
+    return evaluate_privilege(rule, anchor, usages, today).is_available
+
+
 def select_available_ids(
     offers: TierOffers, membership: Row[*tuple[Any, ...]], birth_date: date | None, today: date
 ) -> list[str]:
@@ -138,7 +147,7 @@ def select_available_ids(
     for privilege_id in offers.member_anchored_ids.union(usages_by_id):
         rule = offers.rule_by_id[privilege_id]
         anchor = select_anchor_date(rule, membership.membership_start_date, birth_date)
-        if not evaluate_privilege(rule, anchor, usages_by_id[privilege_id], today).is_available:
+        if not is_privilege_available(rule, anchor, tuple(usages_by_id[privilege_id]), today):
             excluded_ids.add(privilege_id)
     return [privilege_id for privilege_id in offers.rule_by_id if privilege_id not in excluded_ids]
 

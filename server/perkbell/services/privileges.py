@@ -1,10 +1,9 @@
 """Privileges beyond the member's own organizations."""
 
-from datetime import date
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, any_, func, or_, select
-from sqlalchemy.orm import aliased, contains_eager, joinedload
+from sqlalchemy import ColumnElement, Date, any_, bindparam, func, or_, select
+from sqlalchemy.orm import contains_eager, joinedload
 
 from perkbell.clock import get_today
 from perkbell.domain.enums import PublicationStatus, RenewAnchor, RenewPeriod
@@ -14,6 +13,28 @@ from perkbell.models import Membership, Organization, Privilege, Profile
 from perkbell.schemas.privileges import PrivilegePageOutput, PrivilegeSearchQuery
 from perkbell.services.eligibility import IS_PRIVILEGE_VISIBLE
 from perkbell.services.listing import build_search_condition, fetch_page
+
+TODAY = bindparam("today", type_=Date)
+SELECT_UNADDED_PRIVILEGES = (
+    select(Privilege)
+    .join(Privilege.organization)
+    .options(contains_eager(Privilege.organization))
+    .where(
+        Organization.status == PublicationStatus.PUBLISHED,
+        Privilege.status == PublicationStatus.PUBLISHED,
+        Privilege.org_id.not_in(
+            select(Membership.org_id).where(Membership.user_id == bindparam("user_id"))
+        ),
+        or_(Privilege.valid_to.is_(None), Privilege.valid_to >= TODAY),
+        # A single window that starts on `valid_from` can end before `valid_to`.
+        or_(
+            Privilege.window_days.is_(None),
+            Privilege.renew_period != RenewPeriod.NONE,
+            Privilege.renew_anchor != RenewAnchor.VALID_FROM,
+            Privilege.valid_from + Privilege.window_days > TODAY,
+        ),
+    )
+)
 
 
 def load_privilege(privilege_id: UUID) -> Privilege:
@@ -27,43 +48,18 @@ def load_privilege(privilege_id: UUID) -> Privilege:
     return privilege
 
 
-def build_not_ended_condition(today: date) -> ColumnElement[bool]:
-    """A single window that starts on `valid_from` can end before `valid_to`."""
-    return and_(
-        or_(Privilege.valid_to.is_(None), Privilege.valid_to >= today),
-        or_(
-            Privilege.window_days.is_(None),
-            Privilege.renew_period != RenewPeriod.NONE,
-            Privilege.renew_anchor != RenewAnchor.VALID_FROM,
-            Privilege.valid_from + Privilege.window_days > today,
-        ),
-    )
-
-
 def build_word_condition(word: str) -> ColumnElement[bool]:
     """Compare with an array of organizations, not the joined row, so that indexes apply."""
-    organization = aliased(Organization)
-    org_ids = select(organization.id).where(build_search_condition(organization.search_text, word))
+    org_ids = select(Organization.id).where(build_search_condition(Organization.search_text, word))
     return or_(
         build_search_condition(Privilege.search_text, word),
-        Privilege.org_id == any_(func.array(org_ids.scalar_subquery())),
+        Privilege.org_id == any_(func.array(org_ids.correlate(None).scalar_subquery())),
     )
 
 
 def search_privileges(profile: Profile, query: PrivilegeSearchQuery) -> PrivilegePageOutput:
-    statement = (
-        select(Privilege)
-        .join(Privilege.organization)
-        .options(contains_eager(Privilege.organization))
-        .where(
-            Organization.status == PublicationStatus.PUBLISHED,
-            Privilege.status == PublicationStatus.PUBLISHED,
-            Privilege.org_id.not_in(
-                select(Membership.org_id).where(Membership.user_id == profile.id)
-            ),
-            build_not_ended_condition(get_today(profile.time_zone)),
-            *map(build_word_condition, query.q.split()),
-        )
+    statement = SELECT_UNADDED_PRIVILEGES.where(*map(build_word_condition, query.q.split())).params(
+        user_id=profile.id, today=get_today(profile.time_zone)
     )
     if query.category:
         statement = statement.where(Privilege.category == query.category)

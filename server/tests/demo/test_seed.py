@@ -11,8 +11,9 @@ from perkbell.domain.enums import Category, OrganizationType, PublicationStatus,
 from perkbell.domain.period import select_anchor_date
 from perkbell.domain.status import evaluate_privilege
 from perkbell.extensions import db
-from perkbell.models import Membership, Organization, Privilege, UsageEvent
+from perkbell.models import Membership, Organization, Privilege, Profile, UsageEvent
 from perkbell.services.eligibility import IS_PRIVILEGE_ELIGIBLE
+from tests.support.clients import create_signed_in_client
 from tests.support.database import list_rows
 
 PRIVILEGE_KINDS = {
@@ -102,6 +103,20 @@ def test_each_login_signs_in_with_its_role_and_onboarding_state(demo, anonymous_
         ("member", True),
         ("editor", True),
     ]
+
+
+def test_each_wider_radius_in_portland_adds_branches_for_the_returning_member(demo):
+    [profile] = list_rows(Profile, email="sam@example.com")
+    client = create_signed_in_client(profile)
+
+    counts = [
+        client.post("/nearby", json={"lat": 45.5202, "lon": -122.6742, "radiusKm": radius_km}).json[
+            "totalCount"
+        ]
+        for radius_km in (1, 5, 20)
+    ]
+
+    assert 3 <= counts[0] < counts[1] < counts[2]
 
 
 def test_second_seed_adds_nothing(demo):
