@@ -4,6 +4,8 @@ from functools import partial
 from io import BytesIO
 
 import pytest
+from werkzeug.datastructures import FileStorage
+from werkzeug.test import encode_multipart
 
 from dev.factories import OrganizationFactory
 
@@ -17,8 +19,11 @@ def organization(app):
 def upload_file(editor_client, organization):
     def post_file(kind, content, **form):
         file = BytesIO(content.encode() if isinstance(content, str) else content)
-        data = {"file": (file, "upload.csv"), "orgId": organization.id, "dryRun": "false", **form}
-        return editor_client.post(f"/editor/imports/{kind}", data=data)
+        fields = {"orgId": organization.id, "dryRun": "false", **form}
+        # The client would spool a large body to a temporary file that it never closes.
+        boundary, body = encode_multipart({**fields, "file": FileStorage(file, "upload.csv")})
+        content_type = f"multipart/form-data; boundary={boundary}"
+        return editor_client.post(f"/editor/imports/{kind}", data=body, content_type=content_type)
 
     return post_file
 

@@ -11,7 +11,7 @@ Value = TypeVar("Value")
 
 LINE_SEPARATORS = "\r\n|"
 ITEM_SEPARATORS = "\r\n|,;"
-BOOLEANS = {True: "yes,y,true,1,x,ja,oui,wahr,vrai", False: "no,n,false,0,nein,non,falsch,faux"}
+BOOLEANS = {True: "yes,y,true,1,ja,oui,wahr,vrai", False: "no,n,false,0,nein,non,falsch,faux"}
 ALL_KEYWORDS = {"all", "any", "alltiers", "allprivileges", "everyday", "daily"}
 
 

@@ -17,8 +17,10 @@ UUID_PATTERN = re.compile(r"[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}", re.IGNOR
 
 
 def fold_header(header: str) -> str:
-    """Ignore a unit or hint, as in "Latitude (deg)"."""
-    return fold_keyword(HEADER_ANNOTATION.sub("", header[:MAX_HEADER_LENGTH]))
+    """Ignore a unit or hint, as in "Latitude (deg)". Keep "Store #" apart from "Store"."""
+    return fold_keyword(
+        HEADER_ANNOTATION.sub("", header[:MAX_HEADER_LENGTH]).replace("#", "number")
+    )
 
 
 def list_alias_groups(field: ImportField) -> list[list[str]]:

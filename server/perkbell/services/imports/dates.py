@@ -17,6 +17,7 @@ SEPARATOR = r"\s?[-/.\s]\s?"
 YEAR_FIRST_DATE = re.compile(rf"(\d{{4}}){SEPARATOR}(\d\d?){SEPARATOR}(\d\d?){TIME_SUFFIX}")
 COMPACT_DATE = re.compile(r"(\d{4})(\d\d)(\d\d)(?:T\d.*)?")
 YEAR_LAST_DATE = re.compile(rf"(\d\d?){SEPARATOR}(\d\d?){SEPARATOR}(\d{{4}}|\d\d){TIME_SUFFIX}")
+SERIAL_NUMBER = re.compile(r"\d{5}([.,]\d{1,15})?")
 MONTH_NAME = re.compile("jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec", re.IGNORECASE)
 # dateutil fills a missing part from its default, so two defaults reveal an incomplete date.
 DEFAULT_DATES = (datetime(2000, 1, 1, tzinfo=UTC), datetime(2004, 3, 2, tzinfo=UTC))
@@ -68,6 +69,9 @@ def parse_written_date(text: str) -> date:
 
 def parse_date(text: str, date_order: DateOrder | None) -> date:
     """A time of day and a time zone are ignored: the date is the one that is written."""
+    if SERIAL_NUMBER.fullmatch(text):
+        # Its origin is 1900 or 1904, depending on the program that wrote it.
+        raise InvalidCellError(f"{text} is a number, not a date. Format the column as dates.")
     try:
         if match := YEAR_FIRST_DATE.fullmatch(text) or COMPACT_DATE.fullmatch(text):
             return date(*map(int, match.groups()))

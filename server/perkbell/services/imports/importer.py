@@ -83,7 +83,10 @@ def save_plan(
     commit_catalog_change(organization)
 
 
-def import_file(kind: ImportKind, editor: Profile, body: ImportInput) -> ImportOutput:
+def plan_import(
+    kind: ImportKind, body: ImportInput
+) -> tuple[ImportColumnsOutput, Organization, ImportPlan]:
+    """Lock the organization once the file is read. Returning frees the file and the stored rows."""
     table = read_upload(kind, body.file, body.column_mapping)
     validate_required_columns(kind.fields, table.mapping)
     if not table.records:
@@ -94,10 +97,15 @@ def import_file(kind: ImportKind, editor: Profile, body: ImportInput) -> ImportO
     context = replace(storage.load_context(organization), date_order=date_order)
     stored_rows = storage.load_rows(kind, organization.id)
     plan = run_in_thread(lambda: ImportPlanner(kind, table, context, stored_rows).build_plan())
+    return describe_table(kind, table), organization, plan
+
+
+def import_file(kind: ImportKind, editor: Profile, body: ImportInput) -> ImportOutput:
+    description, organization, plan = plan_import(kind, body)
     if not body.dry_run and (plan.created_rows or plan.updated_rows):
         save_plan(kind, editor.id, organization, plan)
     return ImportOutput(
-        **dict(describe_table(kind, table)),
+        **dict(description),
         created_count=len(plan.created_rows),
         updated_count=len(plan.updated_rows),
         unchanged_count=plan.unchanged_count,

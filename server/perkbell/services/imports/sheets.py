@@ -15,7 +15,6 @@ from zipfile import BadZipFile, ZipFile
 
 from charset_normalizer import from_bytes
 from openpyxl import load_workbook
-from openpyxl.utils.escape import unescape
 
 from perkbell.schemas.imports import BYTES_PER_MEGABYTE, MAX_FILE_MEGABYTES, MAX_UNPACKED_MEGABYTES
 from perkbell.services.imports.errors import InvalidFileError
@@ -115,18 +114,26 @@ def read_csv_rows(text: str, delimiter: str) -> Iterator[Row]:
         ) from error
 
 
+def format_worksheet_number(value: float, number_format: str) -> str:
+    """Keep what the format adds to the meaning: a percent sign, or a postal code's zeros."""
+    if "%" in number_format:
+        return f"{value * 100:g}%"
+    text = str(value).removesuffix(".0")
+    return NumericText(text.zfill(len(number_format)) if set(number_format) == {"0"} else text)
+
+
 def format_worksheet_cell(cell: Any) -> str:
     value = cell.value
     if value is None:
         return ""
     if isinstance(value, str):
-        return unescape(value).strip()
+        # XLSX spells a carriage return this way.
+        return value.replace("_x000D_", "").strip()
     if isinstance(value, datetime):
         return value.date().isoformat()
-    if type(value) is int and set(cell.number_format) == {"0"}:
-        # A postal code keeps its leading zeros only in a format such as 00000.
-        return NumericText(str(value).zfill(len(cell.number_format)))
-    return NumericText(value)
+    if type(value) in (int, float):
+        return format_worksheet_number(value, cell.number_format)
+    return str(value)
 
 
 def read_worksheet_rows(worksheet: Any) -> Iterator[Row]:

@@ -2,10 +2,21 @@
 
 from uuid import UUID
 
+from psycopg.types.json import Json
 from pydantic_core import to_json
-from sqlalchemy import Text, cast, func, insert, literal, literal_column, select, update
-from sqlalchemy.dialects.postgresql import JSON
+from sqlalchemy import (
+    Insert,
+    Update,
+    bindparam,
+    func,
+    insert,
+    literal,
+    literal_column,
+    select,
+    update,
+)
 from sqlalchemy.sql.selectable import TableValuedAlias
+from sqlalchemy.types import NullType
 
 from perkbell.clock import get_now
 from perkbell.extensions import db
@@ -37,26 +48,30 @@ def load_rows(kind: ImportKind, org_id: UUID) -> list[Values]:
     return [dict(zip(names, row, strict=True)) for row in rows]
 
 
-def build_recordset(kind: ImportKind, rows: list[Values]) -> TableValuedAlias:
-    """Send `rows` as one JSON parameter, which PostgreSQL converts to the table's column types."""
+def build_recordset(kind: ImportKind) -> TableValuedAlias:
+    """Return the JSON parameter `rows` as a table with the column types of `kind`."""
+    # NullType keeps SQLAlchemy from encoding the parameter with its own, slower serializer.
     return func.json_populate_recordset(
-        literal_column(f"NULL::{kind.model.__tablename__}"),
-        cast(literal(to_json(rows).decode(), Text), JSON),
+        literal_column(f"NULL::{kind.model.__tablename__}"), bindparam("rows", type_=NullType())
     ).table_valued("id", *list_attributes(kind))
 
 
+def execute_with_rows(statement: Insert | Update, rows: list[Values]) -> None:
+    # A value that is bound inside `statement` would stay in memory with its cached SQL.
+    db.session.connection().execute(statement, {"rows": Json(rows, dumps=to_json)})
+
+
 def insert_rows(kind: ImportKind, org_id: UUID, rows: list[Values]) -> None:
-    recordset = build_recordset(kind, rows)
-    db.session.execute(
-        insert(kind.model).from_select(
-            ["org_id", *recordset.c.keys()], select(literal(org_id), *recordset.c)
-        )
+    recordset = build_recordset(kind)
+    statement = insert(kind.model).from_select(
+        ["org_id", *recordset.c.keys()], select(literal(org_id), *recordset.c)
     )
+    execute_with_rows(statement, rows)
 
 
 def update_rows(kind: ImportKind, rows: list[Values]) -> None:
-    recordset = build_recordset(kind, rows)
-    db.session.execute(
+    recordset = build_recordset(kind)
+    statement = (
         update(kind.model)
         .where(kind.model.id == recordset.c.id)
         .values(
@@ -64,5 +79,5 @@ def update_rows(kind: ImportKind, rows: list[Values]) -> None:
             version=kind.model.version + 1,
             updated_at=get_now(),
         )
-        .execution_options(synchronize_session=False)
     )
+    execute_with_rows(statement, rows)

@@ -44,6 +44,7 @@ class SheetTable(NamedTuple):
     columns: list[str]
     detected_mapping: ColumnMapping
     rows: Iterator[Row]
+    min_row_width: int
 
 
 def count_filled_cells(row: Row) -> int:
@@ -75,7 +76,9 @@ def find_sheet_table(
         raise InvalidFileError("too_many_columns", message, max_column_count=MAX_COLUMN_COUNT)
     columns = name_columns(header_row.cells + [""] * (width - len(header_row.cells)))
     rows = (row for row in chain(data_rows, sheet.rows) if row.cells != header_row.cells)
-    return SheetTable(sheet.name, columns, detect_mapping(fields, columns, data_rows), rows)
+    mapping = detect_mapping(fields, columns, data_rows)
+    min_row_width = min((len(row.cells) for row in data_rows), default=0)
+    return SheetTable(sheet.name, columns, mapping, rows, min_row_width)
 
 
 def find_table(content: bytes, fields: list[ImportField]) -> SheetTable:
@@ -101,6 +104,14 @@ def find_table(content: bytes, fields: list[ImportField]) -> SheetTable:
     return max(complete_tables or tables, key=lambda table: len(table.detected_mapping))
 
 
+def has_extra_cells(table: SheetTable, row: Row) -> bool:
+    """Detect cells that an unquoted delimiter shifted. A delimiter may end every row, though."""
+    extra_cells = row.cells[len(table.columns) :]
+    if table.sheet_name or not extra_cells:
+        return False
+    return any(extra_cells) or len(row.cells) > table.min_row_width
+
+
 def join_cells(row: Row, column_indexes: list[int], separator: str | None) -> str:
     parts = [row.cells[index] for index in column_indexes if index < len(row.cells)]
     return parts[0] if len(parts) == 1 else (separator or "").join(filter(None, parts))
@@ -124,7 +135,7 @@ def read_table(content: bytes, fields: list[ImportField], mapping: ColumnMapping
                 field.attribute: join_cells(row, indexes, field.separator)
                 for field, indexes in field_indexes
             },
-            has_extra_cells=table.sheet_name is None and any(row.cells[len(table.columns) :]),
+            has_extra_cells(table, row),
         )
         for row in islice(table.rows, MAX_ROW_COUNT + 1)
     ]
