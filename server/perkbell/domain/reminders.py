@@ -6,6 +6,7 @@ for all members of an organization. `select_candidates` then applies one member'
 
 from collections.abc import Collection, Iterable, Iterator
 from datetime import date, timedelta
+from functools import lru_cache
 from typing import NamedTuple
 
 from perkbell.domain.enums import ReminderKind
@@ -91,3 +92,15 @@ def select_candidates(
         ):
             candidate_by_date.setdefault(due_date, candidate)
     return candidate_by_date.values()
+
+
+@lru_cache(maxsize=20_000)
+def list_due_candidates(
+    rule: PrivilegeRule,
+    anchor: date | None,
+    lead_days: tuple[int, ...],
+    date_range: tuple[date, date],
+) -> tuple[Candidate, ...]:
+    """Memoized: the members of an organization mostly call it with the same arguments."""
+    candidates = list_candidates(rule, anchor, lead_days, *date_range)
+    return tuple(select_candidates(candidates, lead_days, *date_range))

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 
 from perkbell.errors import NotFoundError
 from perkbell.extensions import db
@@ -16,6 +16,13 @@ from perkbell.task_queue import enqueue_task
 
 RESCHEDULE_ORGANIZATION_TASK = "reminders.reschedule_organization"
 
+LOCK_PROFILE = (
+    select(Profile)
+    .where(Profile.id == bindparam("user_id"), Profile.disabled_at.is_(None))
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
+
 
 def get_reminder_settings(profile: Profile) -> tuple[object, ...]:
     return (*get_clock_settings(profile), profile.birth_date, *profile.reminder_lead_days)
@@ -23,13 +30,7 @@ def get_reminder_settings(profile: Profile) -> tuple[object, ...]:
 
 def begin_member_change(profile: Profile) -> None:
     """Lock and reload `profile`, so that the writes of one member run one at a time."""
-    locked_profile = db.session.scalar(
-        select(Profile)
-        .where(Profile.id == profile.id, Profile.disabled_at.is_(None))
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    if locked_profile is None:
+    if db.session.scalar(LOCK_PROFILE, {"user_id": profile.id}) is None:
         raise build_ended_session_error(profile.id)
     db.session.info["initial_reminder_settings"] = get_reminder_settings(profile)
 
@@ -45,7 +46,8 @@ def commit_member_change(
     `privilege_id` or `org_id` names the only affected privilege or organization.
     """
     initial_settings = db.session.info.pop("initial_reminder_settings", None)
-    if resources != ["profile"] or get_reminder_settings(profile) != initial_settings:
+    is_schedule_affected = not {"memberships", "states"}.isdisjoint(resources)
+    if is_schedule_affected or get_reminder_settings(profile) != initial_settings:
         reschedule_member(profile, privilege_id, org_id)
         resources = [*resources, "reminders"]
     db.session.commit()

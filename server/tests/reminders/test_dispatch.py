@@ -1,3 +1,4 @@
+import json
 from datetime import timedelta
 from functools import partial
 from unittest.mock import patch
@@ -8,8 +9,10 @@ from dev.factories import ProfileFactory
 from dev.gateways import PushMessage
 from perkbell.extensions import db
 from perkbell.gateways.interfaces import DeliveryError
+from perkbell.gateways.push import SocketPushGateway
 from perkbell.services.reminders.daily_job import run_daily_job
 from perkbell.services.reminders.dispatch import dispatch_member
+from perkbell.signal_bus import get_signal_bus
 from tests.support.clients import run_concurrently
 from tests.support.reminders import (
     FIRE_TIME,
@@ -179,3 +182,14 @@ def test_member_notified_today_gets_no_second_notification(member, client, privi
 
     assert dispatch_at(FIRE_TIME + timedelta(hours=5)) == ["Ends in 5 days"]
     assert list_statuses() == ["sent", "sent"]
+
+
+def test_production_gateway_publishes_reminder_event(member):
+    with patch.object(get_signal_bus(), "publish") as publish:
+        SocketPushGateway().send(member.id, "Ends today", "Free coffee", FIRE_TIME)
+
+    assert json.loads(publish.call_args.args[0]) == {
+        "user_id": str(member.id),
+        "event_name": "reminder",
+        "payload": {"title": "Ends today", "body": "Free coffee", "fireAt": "2027-03-10T10:00:00Z"},
+    }

@@ -1,11 +1,17 @@
 from datetime import UTC, datetime, timedelta
+from unittest.mock import patch
 from uuid import uuid4
 
 import pytest
+from kombu.exceptions import OperationalError
 
 from dev.factories import MembershipFactory, OrganizationFactory, PrivilegeFactory
-from perkbell.models import Membership, Reminder
-from perkbell.services.changes import begin_catalog_change, commit_catalog_change
+from perkbell.models import Membership, Privilege, Reminder
+from perkbell.services.changes import (
+    RESCHEDULE_ORGANIZATION_TASK,
+    begin_catalog_change,
+    commit_catalog_change,
+)
 from perkbell.services.reminders.daily_job import run_daily_job
 from tests.support.database import list_rows, record_queries
 from tests.support.reminders import TODAY, create_expiring_privilege, list_statuses
@@ -139,3 +145,12 @@ def test_extended_privilege_moves_reminder(privilege):
     edit_catalog_row(privilege.org_id, privilege, valid_to=TODAY + timedelta(6))
 
     assert list_statuses() == ["cancelled", "scheduled"]
+
+
+def test_catalog_change_is_committed_when_broker_is_unreachable(app, privilege):
+    task = app.extensions["celery"].tasks[RESCHEDULE_ORGANIZATION_TASK]
+
+    with patch.object(task, "delay", side_effect=OperationalError):
+        edit_catalog_row(privilege.org_id, privilege, status="archived")
+
+    assert [row.status for row in list_rows(Privilege)] == ["archived"]

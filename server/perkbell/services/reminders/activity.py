@@ -19,6 +19,7 @@ ActivityKey = tuple[UUID, UUID]
 """A user ID and a privilege ID."""
 
 MEMBERSHIP_IDS = bindparam("membership_ids", type_=ARRAY(Uuid))
+PRIVILEGE_IDS = bindparam("privilege_ids", type_=ARRAY(Uuid))
 SELECT_MUTED_STATES = select(
     UserPrivilegeState.user_id, UserPrivilegeState.privilege_id, UserPrivilegeState.dismissed
 ).where(
@@ -31,7 +32,9 @@ SELECT_USAGE_EVENTS = select(
     UsageEvent.usage_date,
     UsageEvent.amount,
     UsageEvent.is_reverted,
-).where(UsageEvent.membership_id == any_(MEMBERSHIP_IDS))
+).where(
+    UsageEvent.membership_id == any_(MEMBERSHIP_IDS), UsageEvent.privilege_id == any_(PRIVILEGE_IDS)
+)
 
 
 class Entitlement(NamedTuple):
@@ -77,6 +80,7 @@ def load_activity(entitlements: Collection[Entitlement]) -> Activity:
         activity.muted_keys.add((user_id, privilege_id))
         if dismissed:
             activity.dismissed_keys.add((user_id, privilege_id))
-    for event in db.session.execute(SELECT_USAGE_EVENTS, parameters):
+    parameters["privilege_ids"] = list({item.privilege_id for item in entitlements})
+    for event in db.session.execute(SELECT_USAGE_EVENTS, parameters).all():
         activity.usages_by_key[event.user_id, event.privilege_id].append(event)
     return activity

@@ -31,7 +31,7 @@ def run_batch(batch_index: int, job_started_at: datetime) -> None:
         if org_id.int % BATCH_COUNT == batch_index:
             reschedule_organization(org_id)
     # A first run multiplies the table's size faster than autovacuum updates its statistics.
-    db.session.execute(text("ANALYZE (SKIP_LOCKED) reminders"))
+    db.session.execute(text("ANALYZE (SKIP_LOCKED) reminders (user_id, privilege_id)"))
     record_job_run(BATCH_NAMES[batch_index])
     finished_batch_count = db.session.scalar(
         select(func.count()).where(

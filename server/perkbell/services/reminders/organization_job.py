@@ -16,7 +16,7 @@ from perkbell.domain.period import PrivilegeRule, select_anchor_date
 from perkbell.domain.reminder_times import ClockSettings, compute_due_date_range
 from perkbell.domain.reminders import Candidate, list_candidates, select_candidates
 from perkbell.extensions import db
-from perkbell.models import Membership, Privilege, Profile, Reminder
+from perkbell.models import Membership, Privilege, Profile
 from perkbell.services.eligibility import IS_PRIVILEGE_ELIGIBLE
 from perkbell.services.reminders.activity import MEMBERSHIP_IDS, Entitlement
 from perkbell.services.reminders.schedule import Match, resolve_matches
@@ -60,9 +60,15 @@ SELECT_MEMBERS = (
 SELECT_ELIGIBLE_RULES = select(Membership.id, Privilege.id, *RULE_COLUMNS).where(
     IS_PRIVILEGE_ELIGIBLE, Membership.id == any_(MEMBERSHIP_IDS)
 )
-SELECT_CHUNK_ROWS = SELECT_STORED_ROWS.join(Privilege).where(
-    Privilege.org_id == bindparam("org_id"),
-    Reminder.user_id.between(bindparam("min_user_id"), bindparam("max_user_id")),
+# Materialized, or a prepared plan scans the ID range across all organizations.
+ORGANIZATION_ROWS = (
+    SELECT_STORED_ROWS.join(Privilege)
+    .where(Privilege.org_id == bindparam("org_id"))
+    .cte()
+    .prefix_with("MATERIALIZED")
+)
+SELECT_CHUNK_ROWS = select(ORGANIZATION_ROWS).where(
+    ORGANIZATION_ROWS.c.user_id.between(bindparam("min_user_id"), bindparam("max_user_id"))
 )
 
 

@@ -11,7 +11,7 @@ from perkbell.clock import get_now
 from perkbell.domain.enums import ReminderKind
 from perkbell.domain.period import PrivilegeRule, select_anchor_date
 from perkbell.domain.reminder_times import ClockSettings, compute_due_date_range, compute_fire_at
-from perkbell.domain.reminders import Candidate, list_candidates, select_candidates
+from perkbell.domain.reminders import Candidate, list_due_candidates
 from perkbell.extensions import db
 from perkbell.models import Membership, Privilege, Profile
 from perkbell.services.eligibility import IS_PRIVILEGE_ELIGIBLE
@@ -73,13 +73,12 @@ def load_entitlements(
 def list_matches(
     profile: Profile, entitlements: Iterable[Entitlement], date_range: tuple[date, date]
 ) -> list[Match]:
-    lead_days, clock_settings = profile.reminder_lead_days, get_clock_settings(profile)
-    matches = []
-    for entitlement in entitlements:
-        candidates = list_candidates(entitlement.rule, entitlement.anchor, lead_days, *date_range)
-        for candidate in select_candidates(candidates, lead_days, *date_range):
-            matches.append(Match(entitlement, candidate, clock_settings))
-    return matches
+    lead_days, clock_settings = tuple(profile.reminder_lead_days), get_clock_settings(profile)
+    return [
+        Match(item, candidate, clock_settings)
+        for item in entitlements
+        for candidate in list_due_candidates(item.rule, item.anchor, lead_days, date_range)
+    ]
 
 
 def build_reminders(matches: Iterable[Match], activity: Activity) -> list[ScheduledReminder]:
