@@ -15,8 +15,6 @@ from perkbell.services.imports.fields import (
 )
 from perkbell.services.imports.numbers import parse_coordinate
 
-# About one meter. A spreadsheet may round the last digits of a coordinate when it saves.
-MATCH_DECIMAL_COUNT = 5
 POSITION_ALIASES = "coordinates,position,gps,lat lon,lat lng,lat long,latitude longitude"
 ALL_PRIVILEGES = "all"
 NO_PRIVILEGES = "none"
@@ -51,13 +49,10 @@ def get_cell_values(values: Values) -> Values:
     return {**values, "privilege_ids": None} if values["has_all_privileges"] else values
 
 
-def get_match_key(values: Values) -> tuple[object, ...]:
-    return (
-        fold_name(values["name"]),
-        fold_name(values["address"].replace(",", " ")),
-        round(values["lat"], MATCH_DECIMAL_COUNT),
-        round(values["lon"], MATCH_DECIMAL_COUNT),
-    )
+def get_match_key(values: Values) -> str:
+    name, address = fold_name(values["name"]), fold_name(values["address"].replace(",", " "))
+    # Five decimals are about a meter. A spreadsheet may round the last digits when it saves.
+    return f"{name}\n{address}\n{values['lat']:z.5f}\n{values['lon']:z.5f}"
 
 
 FIELDS = [

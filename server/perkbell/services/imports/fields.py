@@ -92,7 +92,8 @@ class ImportKind:
     model: type[Branch] | type[Privilege]
     input_model: type[InputModel]
     fields: list[ImportField]
-    get_match_key: Callable[[Values], tuple[object, ...]]
+    get_match_key: Callable[[Values], str]
+    """One string, which takes half the memory of a tuple."""
     match_key_description: str
     resolve_values: Callable[[Values, Values], Values]
     """Given a row's parsed cells and its stored values, returns the attributes to set."""

@@ -92,12 +92,13 @@ def plan_import(
     if not table.records:
         raise InvalidFileError("no_rows", "The file has no rows below its header.")
     date_order = body.date_order or detect_date_order(list_date_cells(kind, table))
+    description = describe_table(kind, table)
 
     organization = lock_parent_organization(body.org_id)
     context = replace(storage.load_context(organization), date_order=date_order)
     stored_rows = storage.load_rows(kind, organization.id)
     plan = run_in_thread(lambda: ImportPlanner(kind, table, context, stored_rows).build_plan())
-    return describe_table(kind, table), organization, plan
+    return description, organization, plan
 
 
 def import_file(kind: ImportKind, editor: Profile, body: ImportInput) -> ImportOutput:

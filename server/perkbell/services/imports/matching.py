@@ -21,7 +21,7 @@ class RowMatcher:
             if row["id"] not in listed_ids:
                 self.stored_rows_by_key[kind.get_match_key(row)].append(row)
         self.row_numbers_by_id: dict[UUID, int] = {}
-        self.row_numbers_by_key: dict[tuple[object, ...], int] = {}
+        self.row_numbers_by_key: dict[str, int] = {}
 
     def find_stored_id(self, record: Record) -> UUID | None:
         if text := record.cells.get("id"):

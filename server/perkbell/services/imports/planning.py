@@ -1,6 +1,6 @@
 """Decides for each row of a table whether it is new, changed, unchanged or skipped."""
 
-from collections import defaultdict
+from collections import defaultdict, deque
 from dataclasses import dataclass, field
 from typing import Any
 from uuid import UUID, uuid4
@@ -117,7 +117,11 @@ class ImportPlanner:
             )
 
     def build_plan(self) -> ImportPlan:
-        for record in self.matcher.sort_records(self.table.records):
+        """Empties the table's records, so that the plan reuses their memory."""
+        records = deque(self.matcher.sort_records(self.table.records))
+        self.table.records.clear()
+        while records:
+            record = records.popleft()
             try:
                 self.plan_record(record)
             except InvalidCellError as error:

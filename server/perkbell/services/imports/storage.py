@@ -23,6 +23,8 @@ from perkbell.extensions import db
 from perkbell.models import Campaign, Organization, Privilege
 from perkbell.services.imports.fields import ImportContext, ImportKind, ReferenceIndex, Values
 
+FETCH_BATCH_SIZE = 2000
+
 
 def load_reference_index(model: type[Campaign | Privilege], org_id: UUID) -> ReferenceIndex:
     rows = db.session.execute(select(model.id, model.title).where(model.org_id == org_id))
@@ -44,7 +46,10 @@ def list_attributes(kind: ImportKind) -> list[str]:
 def load_rows(kind: ImportKind, org_id: UUID) -> list[Values]:
     names = ["id", *list_attributes(kind)]
     statement = select(*(getattr(kind.model, name) for name in names))
-    rows = db.session.execute(statement.where(kind.model.org_id == org_id))
+    # Between batches, the worker serves its other requests.
+    rows = db.session.execute(
+        statement.where(kind.model.org_id == org_id).execution_options(yield_per=FETCH_BATCH_SIZE)
+    )
     return [dict(zip(names, row, strict=True)) for row in rows]
 
 
