@@ -1,0 +1,4 @@
+export function createFakeBrowser() {
+  const openedUrls = [];
+  return { openedUrls, openPage: async (url) => void openedUrls.push(url) };
+}

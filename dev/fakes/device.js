@@ -1,0 +1,20 @@
+import { createListenerSet } from './listeners';
+
+export function createFakeDevice({
+  timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone,
+} = {}) {
+  const { addListener, callListeners } = createListenerSet();
+  const device = {
+    appVersion: '1.0.0',
+    generateId: () => crypto.randomUUID(),
+    getTimeZone: () => device.timeZone,
+    getRegionCode: () => 'US',
+    openSystemSettings: async () => void (device.systemSettingsOpenCount += 1),
+    subscribeToForeground: addListener,
+
+    timeZone,
+    systemSettingsOpenCount: 0,
+    setForeground: callListeners,
+  };
+  return device;
+}

@@ -1,0 +1,4 @@
+export function createFakeHaptics() {
+  const signals = [];
+  return { signals, signalSuccess: async () => void signals.push('success') };
+}

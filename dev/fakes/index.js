@@ -1,0 +1,33 @@
+import { createFakeBrowser } from './browser';
+import { FakeDateTimePicker } from './DateTimePicker';
+import { createFakeDevice } from './device';
+import { createFakeFilePicker } from './filePicker';
+import { createFakeHaptics } from './haptics';
+import { createFakeLocation } from './location';
+import { createFakeMap } from './map';
+import { createFakeNetwork } from './network';
+import { createFakeNotifications } from './notifications';
+import { createFakeSharing } from './sharing';
+import { createFakeStorage } from './storage';
+
+/**
+ * Returns a stand-in for each adapter of `createPhoneServices`.
+ *
+ * @param options The options of each stand-in, under the name of its service.
+ */
+export function createFakeServices(apiUrl, options = {}) {
+  return {
+    apiUrl,
+    storage: createFakeStorage(),
+    browser: createFakeBrowser(options.browser),
+    DateTimePicker: FakeDateTimePicker,
+    device: createFakeDevice(options.device),
+    filePicker: createFakeFilePicker(options.filePicker),
+    haptics: createFakeHaptics(),
+    location: createFakeLocation(options.location),
+    map: createFakeMap(options.map),
+    network: createFakeNetwork(options.network),
+    notifications: createFakeNotifications(options.notifications),
+    sharing: createFakeSharing(),
+  };
+}

@@ -1,0 +1,5 @@
+import { createFakePermission } from './permission';
+
+export function createFakeLocation({ permission } = {}) {
+  return { ...createFakePermission(permission) };
+}

@@ -1,0 +1,3 @@
+const buildConfig = require('../../app.config');
+
+module.exports = (context) => ({ ...buildConfig(context), platforms: ['web'], plugins: [] });

@@ -1,0 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { registerRootComponent } from 'expo';
+import { TextInput } from 'react-native';
+
+import { App } from '../../App';
+import { getDevelopmentApiUrl } from '../apiUrl';
+import { createFakeServices } from '../fakes';
+
+// The bottom sheet's input calls a method that react-native-web has under its older name only.
+TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+
+// A browser test sets `previewOptions` before the page loads, and drives `previewServices`.
+const { apiUrl = getDevelopmentApiUrl(window.location.hostname), ...options } =
+  window.previewOptions ?? {};
+const services = { ...createFakeServices(apiUrl, options), storage: AsyncStorage };
+window.previewServices = services;
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,8 @@
+import { registerRootComponent } from 'expo';
+
+import { App } from './App';
+import { createPhoneServices } from './src/services';
+
+const services = createPhoneServices(process.env.EXPO_PUBLIC_API_URL);
+
+registerRootComponent(() => <App services={services} />);

@@ -1,0 +1,96 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { use, useState } from 'react';
+import { TextInput, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Field, useFieldStyles } from './Field';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { InsideSheetContext } from './Sheet';
+import { createThemedStyles, useColors } from './theme';
+import { SPACING } from '../../constants/spacing';
+import { MAX_FONT_SCALE } from '../../constants/typography';
+
+/**
+ * Takes the props of `TextInput` too. `characterLimit` shows a counter and cuts nothing off, so
+ * pasted text is never lost. `accessory` is an `IconButton` at the end of the box.
+ */
+export function TextField({
+  label,
+  hint,
+  error,
+  icon,
+  accessory,
+  characterLimit,
+  isPassword = false,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}) {
+  const colors = useColors();
+  const styles = useStyles();
+  const fieldStyles = useFieldStyles();
+  const [isFocused, setIsFocused] = useState(false);
+  const [isRevealed, setIsRevealed] = useState(false);
+  const Input = use(InsideSheetContext) ? BottomSheetTextInput : TextInput;
+
+  return (
+    <Field label={label} hint={hint} error={error} style={style}>
+      <View
+        style={[
+          fieldStyles.box,
+          isFocused && fieldStyles.focusedBox,
+          error && fieldStyles.invalidBox,
+        ]}
+      >
+        {icon && <Icon name={icon} color="muted" />}
+        <Input
+          aria-label={label}
+          placeholderTextColor={colors.muted}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          secureTextEntry={isPassword && !isRevealed}
+          style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {characterLimit && (
+          <AppText variant="caption" color="muted">
+            {[...inputProps.value].length}/{characterLimit}
+          </AppText>
+        )}
+        {isPassword && (
+          <IconButton
+            variant="plain"
+            icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}
+            label={isRevealed ? 'Hide password' : 'Show password'}
+            onPress={() => setIsRevealed(!isRevealed)}
+            style={fieldStyles.accessory}
+          />
+        )}
+        {accessory && <View style={fieldStyles.accessory}>{accessory}</View>}
+      </View>
+    </Field>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    paddingHorizontal: 0,
+    paddingVertical: SPACING.md,
+    fontSize: 15,
+    fontWeight: '500',
+    color: colors.text,
+  },
+  multilineInput: { minHeight: 112, textAlignVertical: 'top' },
+}));

@@ -1,0 +1,24 @@
+import { Pressable, StyleSheet } from 'react-native';
+
+/** A `Pressable` that has a role and a label, and dims while pressed. */
+export function Touchable({
+  role = 'button',
+  label,
+  isDisabled = false,
+  style,
+  ...pressableProps
+}) {
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      disabled={isDisabled}
+      style={({ pressed }) => [style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+});

@@ -1,0 +1,62 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { CATALOG_KEY } from './catalog';
+import { useAccount } from './contexts';
+import { STATES_KEY } from './states';
+import {
+  createMembership,
+  deleteMembership,
+  fetchMemberships,
+  updateMembership,
+} from '../api/memberships';
+
+export const MEMBERSHIPS_KEY = ['memberships'];
+
+export function buildMembershipsQuery({ client }) {
+  return {
+    queryKey: MEMBERSHIPS_KEY,
+    queryFn: async () => (await fetchMemberships(client)).items,
+    meta: { isPersisted: true },
+  };
+}
+
+/** Refetches after a failure too: a 409, or a lost response, means that the server has moved on. */
+function useMembershipMutation(sendRequest, updateList) {
+  const { client, queryClient } = useAccount();
+  return useMutation({
+    mutationFn: (variables) => sendRequest(client, variables),
+    onSuccess(membership, variables) {
+      queryClient.setQueryData(
+        MEMBERSHIPS_KEY,
+        (list) => list && updateList(list, membership, variables),
+      );
+    },
+    onSettled() {
+      for (const queryKey of [MEMBERSHIPS_KEY, CATALOG_KEY, STATES_KEY, ['reminders']]) {
+        queryClient.invalidateQueries({ queryKey });
+      }
+    },
+  });
+}
+
+export function useCreateMembership() {
+  return useMembershipMutation(createMembership, (list, membership) => [
+    ...list.filter(({ id }) => id !== membership.id),
+    membership,
+  ]);
+}
+
+/** The variables are `{id, ...changedFields}`. */
+export function useUpdateMembership() {
+  return useMembershipMutation(
+    (client, { id, ...body }) => updateMembership(client, id, body),
+    (list, membership) => list.map((item) => (item.id === membership.id ? membership : item)),
+  );
+}
+
+/** The variable is the membership's ID. */
+export function useDeleteMembership() {
+  return useMembershipMutation(deleteMembership, (list, _body, membershipId) =>
+    list.filter(({ id }) => id !== membershipId),
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../components/ui/Screen';
+
+export function OrganizationsScreen() {
+  return <Screen title="Organizations" />;
+}

@@ -1,0 +1,5 @@
+import { openBrowserAsync } from 'expo-web-browser';
+
+export const browser = {
+  openPage: (url) => openBrowserAsync(url),
+};

@@ -1,0 +1,22 @@
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { getCalendars, getLocales } from 'expo-localization';
+import { AppState, Linking } from 'react-native';
+
+export const device = {
+  appVersion: Constants.expoConfig.version,
+  generateId: randomUUID,
+  getTimeZone: () => getCalendars()[0].timeZone,
+  /** Returns an ISO 3166 country code, or null. */
+  getRegionCode: () => getLocales()[0].regionCode,
+  openSystemSettings: () => Linking.openSettings(),
+
+  /** Calls `listener(isForeground)` on each change. Returns the function that stops it. */
+  subscribeToForeground(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      // iOS is "inactive" under a permission dialog, while the app is still on screen.
+      if (state !== 'inactive') listener(state === 'active');
+    });
+    return () => subscription.remove();
+  },
+};

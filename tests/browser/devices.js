@@ -1,0 +1,9 @@
+const LARGE_PHONE = { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 34 } };
+const SMALL_PHONE = { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } };
+
+exports.DEVICES = {
+  light: { ...LARGE_PHONE, colorScheme: 'light', fontScale: 1 },
+  dark: { ...LARGE_PHONE, colorScheme: 'dark', fontScale: 1 },
+  narrow: { ...SMALL_PHONE, colorScheme: 'light', fontScale: 1 },
+  'large-text': { ...LARGE_PHONE, colorScheme: 'light', fontScale: 2 },
+};
