@@ -1,0 +1,81 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+
+import { useAccount } from './contexts';
+import { usePagedQuery } from './pages';
+import {
+  createEditorRow,
+  fetchEditorRow,
+  fetchEditorRows,
+  fetchReviewItems,
+  fetchRowChanges,
+  updateEditorRow,
+  uploadLogo,
+} from '../api/editor';
+
+/** Other editors change rows at any time, and no cache of them outlives its screen. */
+const UNCACHED_OPTIONS = { staleTime: 0, gcTime: 0 };
+
+/** A catalog write can change any list of the editor area, and any that members see. */
+export function invalidateCatalogQueries(queryClient) {
+  return queryClient.invalidateQueries();
+}
+
+/** @param {{q?: string, orgId?: string, status?: string}} filters */
+export function useEditorRows(resource, filters) {
+  const { client } = useAccount();
+  return usePagedQuery({
+    queryKey: ['editor', resource, 'list', filters],
+    fetchPage: (cursor) => fetchEditorRows(client, resource, { ...filters, cursor }),
+    staleTime: 0,
+    placeholderData: (previousData, previousQuery) =>
+      previousQuery?.queryKey[1] === resource ? previousData : undefined,
+  });
+}
+
+/** The query is disabled without an `id`. */
+export function useEditorRow(resource, id) {
+  const { client } = useAccount();
+  return useQuery({
+    queryKey: ['editor', resource, 'row', id],
+    queryFn: () => fetchEditorRow(client, resource, id),
+    enabled: Boolean(id),
+    ...UNCACHED_OPTIONS,
+  });
+}
+
+/** Lists who changed a row and when, newest first. */
+export function useRowChanges(rowId) {
+  const { client } = useAccount();
+  return usePagedQuery({
+    queryKey: ['editor', 'changes', rowId],
+    fetchPage: (cursor) => fetchRowChanges(client, { rowId, cursor }),
+    ...UNCACHED_OPTIONS,
+  });
+}
+
+/** The data has `reportCount`, `suggestionCount` and `unverifiedCount`. */
+export function useReviewCounts() {
+  const { client } = useAccount();
+  return useQuery({
+    queryKey: ['editor', 'reviewCounts'],
+    queryFn: () => fetchReviewItems(client),
+    staleTime: 0,
+  });
+}
+
+/** The variables are the fields of a new row, or `{id, version, ...changedFields}`. */
+export function useSaveEditorRow(resource) {
+  const { client, queryClient } = useAccount();
+  return useMutation({
+    mutationFn: ({ id, ...body }) =>
+      id ? updateEditorRow(client, resource, id, body) : createEditorRow(client, resource, body),
+    onSuccess() {
+      invalidateCatalogQueries(queryClient);
+    },
+  });
+}
+
+export function useUploadLogo() {
+  const { client } = useAccount();
+  return useMutation({ mutationFn: (file) => uploadLogo(client, file) });
+}
