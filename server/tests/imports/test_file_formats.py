@@ -20,7 +20,7 @@ def list_branches():
     return [(row.name, row.address, row.lat, row.lon) for row in list_rows(Branch)]
 
 
-def build_workbook(*sheets, number_formats=()):
+def build_workbook(*sheets, number_formats=(), merged_ranges=()):
     workbook, output = Workbook(), BytesIO()
     workbook.remove(workbook.active)
     for rows in sheets:
@@ -29,6 +29,8 @@ def build_workbook(*sheets, number_formats=()):
             worksheet.append(row)
         for coordinate, number_format in number_formats:
             worksheet[coordinate].number_format = number_format
+        for merged_range in merged_ranges:
+            worksheet.merge_cells(merged_range)
     workbook.save(output)
     return output.getvalue()
 
@@ -117,6 +119,14 @@ def test_workbook_postal_code_keeps_its_formatted_zeros(import_branches):
     import_branches(build_workbook(rows, number_formats=[("A2", "00000")]))
 
     assert list_rows(Branch)[0].address == "3 Long Wharf, 02110"
+
+
+def test_workbook_merged_cell_applies_to_each_of_its_rows(import_branches):
+    rows = [[*HEADER_CELLS, "City"], ["A", "Road", 1, 2, "Boston"], ["B", "Lane", 3, 4]]
+
+    import_branches(build_workbook([*rows, ["C", "Way", 5, 6]], merged_ranges=["E2:E3"]))
+
+    assert {row.address for row in list_rows(Branch)} == {"Road, Boston", "Lane, Boston", "Way"}
 
 
 def build_privilege_workbook(value, number_format="General"):

@@ -9,7 +9,7 @@ from perkbell.errors import InvalidFieldError
 from perkbell.schemas.imports import ColumnMapping
 from perkbell.services.imports.errors import InvalidFileError, quote_value
 from perkbell.services.imports.fields import ID_FIELD, ImportField, fold_keyword
-from perkbell.services.imports.sheets import Row
+from perkbell.services.imports.rows import Row
 
 MAX_HEADER_LENGTH = 100
 HEADER_ANNOTATION = re.compile(r"\(.*?\)|\[.*?\]")

@@ -26,3 +26,7 @@ class InvalidCellError(Exception):
 def quote_value(value: object) -> str:
     text = str(value)
     return f"“{text[:MAX_QUOTED_LENGTH]}…”" if len(text) > MAX_QUOTED_LENGTH else f"“{text}”"
+
+
+def build_unreadable_file_error() -> InvalidFileError:
+    return InvalidFileError("not_a_table", "This file is not a table. Choose a CSV or XLSX file.")

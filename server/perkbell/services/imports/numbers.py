@@ -7,7 +7,7 @@ from typing import NamedTuple
 from babel.numbers import get_currency_precision
 
 from perkbell.services.imports.errors import InvalidCellError, quote_value
-from perkbell.services.imports.sheets import NumericText
+from perkbell.services.imports.rows import NumericText
 
 MAX_NUMBER_LENGTH = 60
 NUMBER = r"[-+]?(?:\d+(?:[.,]\d*)?|[.,]\d+)(?:[eE][-+]?\d{1,3})?"

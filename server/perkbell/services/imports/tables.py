@@ -13,15 +13,10 @@ from perkbell.services.imports.columns import (
     name_columns,
     validate_mapping,
 )
-from perkbell.services.imports.errors import InvalidFileError
+from perkbell.services.imports.errors import InvalidFileError, build_unreadable_file_error
 from perkbell.services.imports.fields import ImportField
-from perkbell.services.imports.sheets import (
-    SAMPLE_ROW_COUNT,
-    Row,
-    Sheet,
-    build_unreadable_file_error,
-    read_sheets,
-)
+from perkbell.services.imports.rows import Row, Sheet
+from perkbell.services.imports.sheets import SAMPLE_ROW_COUNT, read_sheets
 
 MIN_KNOWN_HEADER_COUNT = 2
 
