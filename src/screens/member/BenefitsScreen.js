@@ -1,34 +1,78 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { BenefitList, buildSectionItems } from '../../components/benefits/BenefitList';
+import { BenefitsEmptyState } from '../../components/benefits/BenefitsEmptyState';
+import { MissingDatesBanner } from '../../components/benefits/MissingDatesBanner';
 import { NoOrganizationsState } from '../../components/benefits/NoOrganizationsState';
+import { ValueHero } from '../../components/benefits/ValueHero';
 import { ReminderBellButton } from '../../components/reminders/ReminderBellButton';
 import { IconButton } from '../../components/ui/IconButton';
-import { Screen } from '../../components/ui/Screen';
+import { Screen, ScrollBody } from '../../components/ui/Screen';
 import { SegmentedControl } from '../../components/ui/SegmentedControl';
-import { buildTabSections } from '../../domain/benefitTabs';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { buildBenefitsOverview } from '../../domain/benefitsOverview';
 import { useBenefits } from '../../queries/benefits';
 import { useToday } from '../../queries/contexts';
 
-const TABS = ['Active', 'Expiring', 'Unused', 'All'].map((label) => ({
-  label,
-  value: label.toLowerCase(),
-}));
+const SECTION_TITLES = {
+  resettingSoon: 'Resets soon',
+  available: 'Available now',
+  missingDate: 'Needs your date',
+  used: 'Used for now',
+  upcoming: 'Starting later',
+  expired: 'Ended in the last 30 days',
+  hidden: 'Hidden by you',
+};
 
-export function BenefitsScreen({ navigation }) {
+function listItems(sections) {
+  return buildSectionItems(
+    Object.entries(sections).map(([name, benefits]) => ({
+      title: SECTION_TITLES[name],
+      detail: benefits.length,
+      benefits,
+    })),
+  );
+}
+
+function listTabOptions(endingCount) {
+  return [
+    { value: 'active', label: 'Active' },
+    { value: 'expiring', label: endingCount > 0 ? `Expiring ${endingCount}` : 'Expiring' },
+    { value: 'unused', label: 'Unused' },
+    { value: 'all', label: 'All' },
+  ];
+}
+
+export function BenefitsScreen({ navigation, route }) {
   const query = useBenefits();
   const today = useToday();
-  const [tab, setTab] = useState('active');
-  const items = useMemo(
-    () =>
-      query.data &&
-      buildSectionItems(
-        Object.values(buildTabSections(tab, query.data.benefits, today)).map((benefits) => ({
-          benefits,
-        })),
-      ),
-    [query.data, tab, today],
+  const tab = route.params?.tab ?? 'active';
+  const selectTab = (value) => navigation.setParams({ tab: value });
+  const benefits = query.data?.benefits;
+  const overview = useMemo(
+    () => benefits && buildBenefitsOverview(benefits, tab, today),
+    [benefits, tab, today],
   );
+  const items = useMemo(() => overview && listItems(overview.sections), [overview]);
+
+  const settingsButton = (
+    <IconButton
+      icon="settings-outline"
+      label="Settings"
+      onPress={() => navigation.navigate('Settings')}
+    />
+  );
+  if (query.data?.memberships.length === 0) {
+    return (
+      <Screen title="Benefits" actions={settingsButton}>
+        <ScrollBody contentContainerStyle={styles.centered}>
+          <NoOrganizationsState />
+        </ScrollBody>
+      </Screen>
+    );
+  }
+
   const actions = (
     <>
       <IconButton
@@ -37,11 +81,23 @@ export function BenefitsScreen({ navigation }) {
         onPress={() => navigation.navigate('Search')}
       />
       <ReminderBellButton />
-      <IconButton
-        icon="settings-outline"
-        label="Settings"
-        onPress={() => navigation.navigate('Settings')}
+      {settingsButton}
+    </>
+  );
+  const header = overview && (
+    <>
+      <ValueHero
+        summary={overview.summary}
+        endingCount={overview.endingCount}
+        onOpenHistory={() => navigation.navigate('History')}
+        onOpenExpiring={() => selectTab('expiring')}
       />
+      <SegmentedControl
+        options={listTabOptions(overview.endingCount)}
+        value={tab}
+        onChange={selectTab}
+      />
+      {tab === 'active' && <MissingDatesBanner benefits={overview.missingDateBenefits} />}
     </>
   );
   return (
@@ -49,9 +105,14 @@ export function BenefitsScreen({ navigation }) {
       <BenefitList
         query={query}
         items={items}
-        header={<SegmentedControl options={TABS} value={tab} onChange={setTab} />}
-        emptyState={<NoOrganizationsState />}
+        header={header}
+        skeleton={<Skeleton hasHero />}
+        emptyState={<BenefitsEmptyState tab={tab} onShowAll={() => selectTab('all')} />}
       />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  centered: { flexGrow: 1, justifyContent: 'center' },
+});
