@@ -1,9 +1,21 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { useAccount } from './contexts';
-import { fetchProfile, updateProfile } from '../api/profile';
+import {
+  changePassword,
+  confirmEmail,
+  fetchDataExport,
+  fetchProfile,
+  requestDeletion,
+  requestEmailConfirmation,
+  updateProfile,
+} from '../api/profile';
+import { showToast } from '../store/toastStore';
+import { describeError } from '../text/errors';
 
 export const PROFILE_KEY = ['profile'];
+const OPTIMISTIC_UPDATE_KEY = ['profile', 'optimistic'];
 
 export function buildProfileQuery({ client, session }) {
   return {
@@ -15,20 +27,78 @@ export function buildProfileQuery({ client, session }) {
   };
 }
 
-/** Always has a value: sign-in delivers the first one. */
+/** Always has a value: sign-in delivers the first one. Includes pending optimistic updates. */
 export function useProfile() {
-  return useQuery(buildProfileQuery(useAccount())).data;
+  const savedProfile = useQuery(buildProfileQuery(useAccount())).data;
+  // Pending values stay out of the cache, so a failure needs no rollback and is never persisted.
+  const pendingUpdates = useMutationState({
+    filters: { mutationKey: OPTIMISTIC_UPDATE_KEY, status: 'pending' },
+    select: (mutation) => mutation.state.variables,
+  });
+  return useMemo(
+    () => Object.assign({}, savedProfile, ...pendingUpdates),
+    [savedProfile, pendingUpdates],
+  );
 }
 
-export function useUpdateProfile() {
+/** @param sendRequest Resolves with the profile. The requests run one at a time, in order. */
+function useProfileMutation(sendRequest, mutationOptions) {
   const { client, queryClient } = useAccount();
   return useMutation({
-    mutationFn: (body) => updateProfile(client, body),
+    mutationFn: (body) => sendRequest(client, body),
     scope: { id: 'profile' },
     async onSuccess(profile) {
       await queryClient.cancelQueries({ queryKey: PROFILE_KEY });
       queryClient.setQueryData(PROFILE_KEY, profile);
       queryClient.invalidateQueries({ queryKey: ['reminders'] });
+    },
+    ...mutationOptions,
+  });
+}
+
+/** For forms and background updates: the profile changes on success, and the caller handles errors. */
+export function useSaveProfile() {
+  return useProfileMutation(updateProfile);
+}
+
+/** For switches and chips: the profile changes at once, and a failure reverts it with a toast. */
+export function useUpdateProfile() {
+  return useProfileMutation(updateProfile, {
+    mutationKey: OPTIMISTIC_UPDATE_KEY,
+    onError: (error) =>
+      showToast({ message: `Your change wasn't saved. ${describeError(error)}`, isError: true }),
+  });
+}
+
+export function useConfirmEmail() {
+  return useProfileMutation(confirmEmail);
+}
+
+function useAccountRequest(sendRequest) {
+  const { client } = useAccount();
+  return useMutation({ mutationFn: (body) => sendRequest(client, body) });
+}
+
+export function useRequestEmailConfirmation() {
+  return useAccountRequest(requestEmailConfirmation);
+}
+
+export function useChangePassword() {
+  return useAccountRequest(changePassword);
+}
+
+export function useFetchDataExport() {
+  return useAccountRequest(fetchDataExport);
+}
+
+/** Deletes the account on the server, then signs out and erases its records from the phone. */
+export function useDeleteAccount() {
+  const { client, closeAccount } = useAccount();
+  return useMutation({
+    mutationFn: () => requestDeletion(client),
+    async onSuccess() {
+      await closeAccount({ isErased: true });
+      showToast({ message: 'Your account and its data have been deleted.' });
     },
   });
 }

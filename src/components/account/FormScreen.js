@@ -1,0 +1,51 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/spacing';
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { ErrorBanner } from '../ui/ErrorBanner';
+import { IconTile } from '../ui/IconTile';
+import { Screen, ScrollBody } from '../ui/Screen';
+
+/**
+ * A screen with one form. Its button and its failure stay above the keyboard.
+ *
+ * @param {object} props.accountForm The result of `useAccountForm`.
+ */
+export function FormScreen({ title, icon, message, accountForm, submitLabel, children }) {
+  const { submitForm, isSubmitting, errorMessage } = accountForm;
+  const footer = (
+    <>
+      <ErrorBanner message={errorMessage} />
+      <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
+    </>
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      <ScrollBody>
+        <View style={styles.fields}>
+          {message && (
+            <View style={styles.introduction}>
+              <IconTile icon={icon} size={48} />
+              <AppText color="secondary" style={styles.message}>
+                {message}
+              </AppText>
+            </View>
+          )}
+          {children}
+        </View>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: SPACING.lg, paddingTop: SPACING.xs },
+  introduction: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    marginBottom: SPACING.xs,
+  },
+  message: { flex: 1 },
+});
