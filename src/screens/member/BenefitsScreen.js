@@ -5,6 +5,7 @@ import { BenefitList, buildSectionItems } from '../../components/benefits/Benefi
 import { BenefitsEmptyState } from '../../components/benefits/BenefitsEmptyState';
 import { MissingDatesBanner } from '../../components/benefits/MissingDatesBanner';
 import { NoOrganizationsState } from '../../components/benefits/NoOrganizationsState';
+import { SearchButton } from '../../components/benefits/SearchButton';
 import { ValueHero } from '../../components/benefits/ValueHero';
 import { ReminderBellButton } from '../../components/reminders/ReminderBellButton';
 import { IconButton } from '../../components/ui/IconButton';
@@ -75,11 +76,7 @@ export function BenefitsScreen({ navigation, route }) {
 
   const actions = (
     <>
-      <IconButton
-        icon="search-outline"
-        label="Search"
-        onPress={() => navigation.navigate('Search')}
-      />
+      <SearchButton />
       <ReminderBellButton />
       {settingsButton}
     </>
