@@ -3,6 +3,7 @@ import { SETTINGS_SCREENS } from './settingsScreens';
 import { renderScreens, Stack, useStackOptions } from './stack';
 import { TabNavigator } from './TabNavigator';
 import { ReminderSync } from '../components/reminders/ReminderSync';
+import { useOnboardingStatus } from '../queries/onboarding';
 import { useProfile } from '../queries/profile';
 import { AddOrganizationScreen } from '../screens/member/AddOrganizationScreen';
 import { BranchesScreen } from '../screens/member/BranchesScreen';
@@ -27,9 +28,16 @@ const MEMBER_SCREENS = {
 
 export function MemberNavigator() {
   const { role } = useProfile();
+  const onboardingStatus = useOnboardingStatus();
+  const screenOptions = useStackOptions();
+  if (onboardingStatus === 'unknown') return null;
+
   return (
     <>
-      <Stack.Navigator screenOptions={useStackOptions()}>
+      <Stack.Navigator
+        initialRouteName={onboardingStatus === 'required' ? 'Onboarding' : 'Tabs'}
+        screenOptions={screenOptions}
+      >
         {renderScreens(MEMBER_SCREENS)}
         {renderScreens(SETTINGS_SCREENS)}
         {role === 'editor' && renderScreens(EDITOR_SCREENS)}

@@ -1,9 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { SubmitButton } from './SubmitButton';
 import { SPACING } from '../../constants/spacing';
 import { AppText } from '../ui/AppText';
-import { Button } from '../ui/Button';
-import { ErrorBanner } from '../ui/ErrorBanner';
 import { IconTile } from '../ui/IconTile';
 import { Screen, ScrollBody } from '../ui/Screen';
 
@@ -13,15 +12,8 @@ import { Screen, ScrollBody } from '../ui/Screen';
  * @param {object} props.accountForm The result of `useAccountForm`.
  */
 export function FormScreen({ title, icon, message, accountForm, submitLabel, children }) {
-  const { submitForm, isSubmitting, errorMessage } = accountForm;
-  const footer = (
-    <>
-      <ErrorBanner message={errorMessage} />
-      <Button label={submitLabel} isLoading={isSubmitting} onPress={submitForm} />
-    </>
-  );
   return (
-    <Screen title={title} footer={footer}>
+    <Screen title={title} footer={<SubmitButton accountForm={accountForm} label={submitLabel} />}>
       <ScrollBody>
         <View style={styles.fields}>
           {message && (

@@ -1,38 +1,51 @@
-import { useForm } from 'react-hook-form';
+import { useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { signInWithPassword } from '../../api/auth';
-import { createApiClient } from '../../api/client';
-import { buildFieldRules, getFieldLimits } from '../../components/forms/fieldRules';
-import { FormTextField } from '../../components/forms/FormFields';
-import { createSubmitHandler } from '../../components/forms/serverErrors';
-import { Button } from '../../components/ui/Button';
-import { ErrorBanner } from '../../components/ui/ErrorBanner';
-import { Screen, ScrollBody } from '../../components/ui/Screen';
-import { useSessionStore } from '../../queries/contexts';
-import { useServices } from '../../services/context';
+import { PasswordSignInForm } from '../../components/account/PasswordSignInForm';
+import { PhoneSignInForm } from '../../components/account/PhoneSignInForm';
+import { WelcomeLayout } from '../../components/account/WelcomeLayout';
+import { SegmentedControl } from '../../components/ui/SegmentedControl';
+import { SPACING } from '../../constants/spacing';
+import { useAuthMethods } from '../../queries/auth';
+
+const METHOD_OPTIONS = [
+  { value: 'email', label: 'By email' },
+  { value: 'phone', label: 'By phone' },
+];
+
+/** Every method is offered until the server rules it out, so a slow response hides none. */
+const ASSUMED_METHODS = { phone: true, passwordReset: true };
 
 export function SignInScreen() {
-  const services = useServices();
-  const sessionStore = useSessionStore();
-  const form = useForm({ defaultValues: { email: '', password: '' } });
-  const submitForm = createSubmitHandler(form, async (values) => {
-    sessionStore
-      .getState()
-      .startSession(await signInWithPassword(createApiClient(services), values));
-  });
+  const methods = useAuthMethods() ?? ASSUMED_METHODS;
+  const [selectedMethod, setSelectedMethod] = useState('email');
+  const isPhoneSelected = methods.phone && selectedMethod === 'phone';
+
+  function selectMethod(method) {
+    Keyboard.dismiss();
+    setSelectedMethod(method);
+  }
+
   return (
-    <Screen title="Perkbell">
-      <ScrollBody>
-        <FormTextField
-          control={form.control}
-          name="email"
-          label="Email"
-          rules={buildFieldRules(getFieldLimits('LoginInput', 'email'))}
-        />
-        <FormTextField control={form.control} name="password" label="Password" isPassword />
-        <ErrorBanner message={form.formState.errors.root?.message} />
-        <Button label="Sign in" isLoading={form.formState.isSubmitting} onPress={submitForm} />
-      </ScrollBody>
-    </Screen>
+    <WelcomeLayout
+      headline="Use what you're already entitled to."
+      tagline="Every benefit from your bank, insurer and employer, with a nudge before it ends."
+    >
+      {methods.phone && (
+        <SegmentedControl options={METHOD_OPTIONS} value={selectedMethod} onChange={selectMethod} />
+      )}
+      {/* Both forms stay mounted, so that changing the method keeps what was typed. */}
+      <View style={isPhoneSelected ? styles.hidden : styles.form}>
+        <PasswordSignInForm canResetPassword={methods.passwordReset} />
+      </View>
+      <View style={isPhoneSelected ? styles.form : styles.hidden}>
+        <PhoneSignInForm />
+      </View>
+    </WelcomeLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { gap: SPACING.md },
+  hidden: { display: 'none' },
+});

@@ -1,0 +1,125 @@
+const { randomInt, randomUUID } = require('node:crypto');
+
+const login = 'sam@example.com';
+const createMember = (fields) => (server) => server.createMember(fields);
+const createNewMember = createMember({ isOnboarded: false });
+
+async function signInAsStranger(phone) {
+  await phone.typeText('Email', `${randomUUID().slice(0, 8)}@example.com`);
+  await phone.typeText('Password', 'wrong password');
+  await phone.pressButton('Sign in');
+}
+
+async function requestPhoneCode(phone) {
+  await phone.pressTab('By phone');
+  await phone.typeText('Phone number', `(415) 555-${randomInt(1000, 10_000)}`);
+  await phone.pressButton('Send code');
+  await phone.waitForText('Check your messages');
+}
+
+/** Returns a `run` that presses each of `buttonNames` in order. */
+function pressButtons(...buttonNames) {
+  return async (phone) => {
+    for (const name of buttonNames) await phone.pressButton(name);
+  };
+}
+
+module.exports = [
+  { name: 'auth-sign-in', run: (phone) => phone.waitForText('Forgot password?') },
+  {
+    name: 'auth-sign-in-error',
+    async run(phone) {
+      await signInAsStranger(phone);
+      await phone.waitForText("don't match");
+    },
+  },
+  {
+    name: 'auth-sign-in-offline',
+    services: { network: { isConnected: false } },
+    async run(phone) {
+      await signInAsStranger(phone);
+      await phone.waitForText('Needs connection');
+    },
+  },
+  { name: 'auth-register', run: pressButtons('New here? Create an account') },
+  { name: 'auth-phone', run: (phone) => phone.pressTab('By phone') },
+  {
+    name: 'auth-code',
+    async run(phone) {
+      await requestPhoneCode(phone);
+      await phone.typeText('Code', '481');
+    },
+  },
+  {
+    name: 'auth-code-error',
+    async run(phone) {
+      await requestPhoneCode(phone);
+      await phone.typeText('Code', '481207');
+      await phone.waitForText('attempts left');
+    },
+  },
+  { name: 'auth-forgot-password', run: pressButtons('Forgot password?') },
+  {
+    name: 'auth-reset-password',
+    async run(phone) {
+      await phone.typeText('Email', `${randomUUID().slice(0, 8)}@example.com`);
+      await pressButtons('Forgot password?', 'Send code')(phone);
+      await phone.waitForText('Check your email');
+    },
+  },
+  {
+    name: 'onboarding-overview',
+    login: createNewMember,
+    run: (phone) => phone.waitForText('Get started'),
+  },
+  { name: 'onboarding-reminders', login: createNewMember, run: pressButtons('Get started') },
+  {
+    name: 'onboarding-location',
+    login: createNewMember,
+    run: pressButtons('Get started', 'Not now'),
+  },
+  { name: 'settings', login, run: pressButtons('Settings') },
+  {
+    name: 'settings-privacy',
+    login,
+    async run(phone) {
+      await phone.pressButton('Settings');
+      await phone.scrollToText('GeoNames');
+    },
+  },
+  {
+    name: 'settings-editor-long-name',
+    login: createMember({
+      role: 'editor',
+      displayName: 'Maximiliana Wolkenstein-Rodenegg de la Fuente y Montenegro',
+    }),
+    run: pressButtons('Settings'),
+  },
+  {
+    name: 'settings-offline',
+    login: createMember(),
+    async run(phone) {
+      await phone.pressButton('Settings');
+      await phone.waitForText('Email reminders');
+      await phone.setConnected(false);
+      await phone.pressControl('switch', 'Location');
+      await phone.waitForText("wasn't saved");
+    },
+  },
+  { name: 'settings-delete', login, run: pressButtons('Settings', 'Delete my data') },
+  { name: 'settings-account', login, run: pressButtons('Settings', /^Account,/) },
+  {
+    name: 'settings-change-password',
+    login,
+    run: pressButtons('Settings', /^Account,/, 'Change password'),
+  },
+  {
+    name: 'settings-confirm-email',
+    login: createMember(),
+    async run(phone) {
+      await phone.pressButton('Settings');
+      await phone.pressControl('switch', 'Email reminders');
+      await phone.waitForText('Confirm your email');
+    },
+  },
+];
