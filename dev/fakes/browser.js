@@ -1,4 +1,10 @@
-export function createFakeBrowser() {
+/** `statusByUrl` holds the HTTP status of a page, or null for no response. The default is 200. */
+export function createFakeBrowser({ statusByUrl = {} } = {}) {
   const openedUrls = [];
-  return { openedUrls, openPage: async (url) => void openedUrls.push(url) };
+  return {
+    openedUrls,
+    statusByUrl,
+    openPage: async (url) => void openedUrls.push(url),
+    probePage: async (url) => (url in statusByUrl ? statusByUrl[url] : 200),
+  };
 }

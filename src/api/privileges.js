@@ -1,0 +1,7 @@
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['PrivilegeDetailOutput']>} */
+export const fetchPrivilege = (client, id) => client.get(`/privileges/${id}`);
+
+/** @param {Schemas['ReportInput']} body */
+export const createReport = (client, id, body) => client.post(`/privileges/${id}/reports`, body);
