@@ -75,7 +75,24 @@ export function useSaveEditorRow(resource) {
   });
 }
 
-export function useUploadLogo() {
+/** Uploads the result of `pickImage()`. The data is null if the user cancels the picker. */
+export function useUploadLogo(pickImage) {
   const { client } = useAccount();
-  return useMutation({ mutationFn: (file) => uploadLogo(client, file) });
+  return useMutation({
+    async mutationFn() {
+      const file = await pickImage();
+      return file && uploadLogo(client, file);
+    },
+  });
+}
+
+/** Returns a function that resolves with the newest `row`, and its `changes` since `savedRow`. */
+export function useFetchLatestRow(resource) {
+  const { client, queryClient } = useAccount();
+  return async function fetchLatestRow({ id, version }) {
+    const row = await fetchEditorRow(client, resource, id);
+    const { items } = await fetchRowChanges(client, { rowId: id });
+    queryClient.invalidateQueries({ queryKey: ['editor'] });
+    return { row, changes: items.slice(0, row.version - version) };
+  };
 }

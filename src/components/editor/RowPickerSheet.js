@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
+import { ShowMoreButton } from './ShowMoreButton';
 import { useEditorRows } from '../../queries/editor';
 import { getRowName, PUBLICATION_STATUSES } from '../../text/editorLabels';
 import { OrganizationLogo } from '../organizations/OrganizationLogo';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
-import { NextPageStatus, requestNextPage } from '../ui/List';
 import { ListRow, RowGroup } from '../ui/ListRow';
 import { QueryState } from '../ui/QueryState';
 import { SearchField, useDebouncedText } from '../ui/SearchField';
@@ -36,7 +36,6 @@ function RowOptions({ resource, orgId, isMultiple, selectedIds, onPressRow }) {
   const [searchText, setSearchText] = useState('');
   const q = useDebouncedText(searchText);
   const query = useEditorRows(resource, { q, orgId });
-  const canShowMore = query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError;
   return (
     <>
       <SearchField
@@ -65,10 +64,7 @@ function RowOptions({ resource, orgId, isMultiple, selectedIds, onPressRow }) {
           ))}
         </RowGroup>
       )}
-      {canShowMore && (
-        <Button variant="text" label="Show more" onPress={() => requestNextPage(query)} />
-      )}
-      <NextPageStatus query={query} />
+      <ShowMoreButton query={query} />
     </>
   );
 }
