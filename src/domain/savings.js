@@ -17,7 +17,7 @@ export function listUses(benefits) {
 }
 
 /** Sums the value that each use had when it was made. */
-export function sumSavedAmount(uses, currency) {
+function sumSavedAmount(uses, currency) {
   return uses.reduce(
     (sum, { event }) => (event.currency === currency ? sum + event.valueAmount : sum),
     0,
@@ -81,7 +81,7 @@ export function groupUsesByMonth(uses) {
 }
 
 /** Returns the value saved in `currency`, or the number of uses if `currency` is null. */
-export function measureUses(uses, currency) {
+function measureUses(uses, currency) {
   return currency ? sumSavedAmount(uses, currency) : uses.length;
 }
 

@@ -28,8 +28,8 @@ export const formatWeekdayDate = createDateFormatter({
 /** Returns "January 2027". */
 export const formatMonthAndYear = createDateFormatter({ month: 'long', year: 'numeric' });
 
-/** Returns "Jan". */
-export const formatShortMonth = createDateFormatter({ month: 'short' });
+/** Returns "J". */
+export const formatNarrowMonth = createDateFormatter({ month: 'narrow' });
 
 const UNAMBIGUOUS_DAY_COUNT = 180;
 

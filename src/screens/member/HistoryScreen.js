@@ -1,5 +1,116 @@
-import { Screen } from '../../components/ui/Screen';
+import { useMemo, useState } from 'react';
 
-export function HistoryScreen() {
-  return <Screen title="History" />;
+import { OrganizationTotals } from '../../components/history/OrganizationTotals';
+import { SavingsChart } from '../../components/history/SavingsChart';
+import { UseRow } from '../../components/history/UseRow';
+import { ChipGroup } from '../../components/ui/Chip';
+import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { List } from '../../components/ui/List';
+import { Screen } from '../../components/ui/Screen';
+import { SectionHeader } from '../../components/ui/SectionHeader';
+import { Skeleton } from '../../components/ui/Skeleton';
+import { formatMoney } from '../../domain/money';
+import {
+  groupUsesByMonth,
+  listUseCurrencies,
+  listUses,
+  summarizeLastYear,
+} from '../../domain/savings';
+import { useBenefits } from '../../queries/benefits';
+import { useToday } from '../../queries/contexts';
+import { useStateActions } from '../../queries/stateActions';
+import { formatCount } from '../../text/counts';
+import { formatFullDate, formatMonthAndYear } from '../../text/dates';
+
+function listItems(uses) {
+  return groupUsesByMonth(uses).flatMap((month) => [
+    {
+      id: month.monthStart,
+      type: 'header',
+      title: formatMonthAndYear(month.monthStart),
+      detail: formatCount(month.uses.length, 'use'),
+    },
+    ...month.uses,
+  ]);
+}
+
+/** Shows one currency at a time, or the number of uses if none has a value. */
+function HistorySummary({ uses }) {
+  const today = useToday();
+  const [chosenCurrency, setChosenCurrency] = useState(null);
+  const currencies = listUseCurrencies(uses);
+  const currency = currencies.includes(chosenCurrency) ? chosenCurrency : (currencies[0] ?? null);
+  const { total, months, organizations } = summarizeLastYear(uses, currency, today);
+  const formatTotal = (value) =>
+    currency ? formatMoney(value, currency) : formatCount(value, 'use');
+  return (
+    <>
+      {currencies.length > 1 && (
+        <ChipGroup
+          options={currencies.map((value) => ({ value, label: value }))}
+          value={currency}
+          onChange={setChosenCurrency}
+        />
+      )}
+      <SavingsChart
+        title={currency ? 'Saved in the last 12 months' : 'In the last 12 months'}
+        total={total}
+        months={months}
+        formatTotal={formatTotal}
+      />
+      <OrganizationTotals organizations={organizations} formatTotal={formatTotal} />
+    </>
+  );
+}
+
+function UndoSheet({ use: { benefit, event }, onClose }) {
+  const { revertUse } = useStateActions();
+  return (
+    <ConfirmSheet
+      title="Undo this use?"
+      message={`“${benefit.privilege.title}” on ${formatFullDate(event.usageDate)} leaves your history and your savings.`}
+      confirmLabel="Undo use"
+      cancelLabel="Keep it"
+      onConfirm={() => {
+        revertUse(benefit.privilege, event);
+        onClose();
+      }}
+      onClose={onClose}
+    />
+  );
+}
+
+export function HistoryScreen({ navigation }) {
+  const query = useBenefits();
+  const [undoneUse, setUndoneUse] = useState(null);
+  const uses = useMemo(() => query.data && listUses(query.data.benefits), [query.data]);
+  const items = useMemo(() => uses && listItems(uses), [uses]);
+
+  const renderItem = ({ item }) =>
+    item.type === 'header' ? (
+      <SectionHeader title={item.title} detail={item.detail} />
+    ) : (
+      <UseRow use={item} onUndo={setUndoneUse} />
+    );
+  return (
+    <Screen title="History">
+      <List
+        query={query}
+        items={items}
+        renderItem={renderItem}
+        header={uses?.length > 0 && <HistorySummary uses={uses} />}
+        skeleton={<Skeleton hasHero />}
+        emptyState={
+          <EmptyState
+            icon="bar-chart-outline"
+            title="Nothing used yet"
+            message="Mark a benefit as used, and what you save adds up here."
+            action={{ label: 'See my benefits', onPress: () => navigation.goBack() }}
+          />
+        }
+      />
+      {undoneUse && <UndoSheet use={undoneUse} onClose={() => setUndoneUse(null)} />}
+    </Screen>
+  );
 }
