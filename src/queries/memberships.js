@@ -12,6 +12,8 @@ import {
 
 export const MEMBERSHIPS_KEY = ['memberships'];
 
+const DEPENDENT_KEYS = [MEMBERSHIPS_KEY, CATALOG_KEY, STATES_KEY, ['reminders'], ['organizations']];
+
 export function buildMembershipsQuery({ client }) {
   return {
     queryKey: MEMBERSHIPS_KEY,
@@ -32,7 +34,7 @@ function useMembershipMutation(sendRequest, updateList) {
       );
     },
     onSettled() {
-      for (const queryKey of [MEMBERSHIPS_KEY, CATALOG_KEY, STATES_KEY, ['reminders']]) {
+      for (const queryKey of DEPENDENT_KEYS) {
         queryClient.invalidateQueries({ queryKey });
       }
     },
@@ -54,9 +56,18 @@ export function useUpdateMembership() {
   );
 }
 
+/** A 404 means that another phone, or a request whose response was lost, has deleted it. */
+async function deleteMembershipIfPresent(client, id) {
+  try {
+    await deleteMembership(client, id);
+  } catch (error) {
+    if (error.status !== 404) throw error;
+  }
+}
+
 /** The variable is the membership's ID. */
 export function useDeleteMembership() {
-  return useMembershipMutation(deleteMembership, (list, _body, membershipId) =>
+  return useMembershipMutation(deleteMembershipIfPresent, (list, _body, membershipId) =>
     list.filter(({ id }) => id !== membershipId),
   );
 }
