@@ -3,6 +3,7 @@ import { FakeDateTimePicker } from './DateTimePicker';
 import { createFakeDevice } from './device';
 import { createFakeFilePicker } from './filePicker';
 import { createFakeHaptics } from './haptics';
+import { createFakeLinks } from './links';
 import { createFakeLocation } from './location';
 import { createFakeMap } from './map';
 import { createFakeNetwork } from './network';
@@ -24,6 +25,7 @@ export function createFakeServices(apiUrl, options = {}) {
     device: createFakeDevice(options.device),
     filePicker: createFakeFilePicker(options.filePicker),
     haptics: createFakeHaptics(),
+    links: createFakeLinks(options.links),
     location: createFakeLocation(options.location),
     map: createFakeMap(options.map),
     network: createFakeNetwork(options.network),

@@ -5,6 +5,7 @@ import { DateTimePicker } from './DateTimePicker';
 import { device } from './device';
 import { filePicker } from './filePicker';
 import { haptics } from './haptics';
+import { links } from './links';
 import { location } from './location';
 import { map } from './map';
 import { network } from './network';
@@ -21,6 +22,7 @@ export function createPhoneServices(apiUrl) {
     device,
     filePicker,
     haptics,
+    links,
     location,
     map,
     network,
