@@ -85,9 +85,7 @@ describe('Search', () => {
 
     await pressButton(/^Companion fare/);
 
-    expect(
-      await screen.findByRole('button', { name: `Add ${organization.name}` }),
-    ).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Add organization' })).toBeOnTheScreen();
   });
 });
 
