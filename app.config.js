@@ -1,6 +1,16 @@
 const path = require('node:path');
 
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
 const BRAND_COLOR = '#0B2253';
+
+/** expo-notifications asks for remote push, which local notifications do not need. */
+function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (modConfig) => {
+    delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+}
 
 /** @param rootPath The path from the Expo project to this directory, for the dev entries. */
 function buildConfig(rootPath) {
@@ -14,7 +24,13 @@ function buildConfig(rootPath) {
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',
     icon: `${rootPath}/assets/icon.png`,
-    ios: { bundleIdentifier: 'app.perkbell', config: { usesNonExemptEncryption: false } },
+    ios: {
+      bundleIdentifier: 'app.perkbell',
+      config: { usesNonExemptEncryption: false },
+      infoPlist: {
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      },
+    },
     android: {
       package: 'app.perkbell',
       // The session token is in AsyncStorage, which must not leave the phone.
@@ -32,6 +48,8 @@ function buildConfig(rootPath) {
     },
     extra: { hasAndroidMapsKey: Boolean(googleMapsApiKey) },
     plugins: [
+      // First in the list, so that it runs last.
+      withoutPushEntitlement,
       '@react-native-community/datetimepicker',
       'expo-background-task',
       'expo-localization',
