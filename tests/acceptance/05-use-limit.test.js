@@ -1,16 +1,17 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderApp, setCurrentTime } from '../support/renderApp';
-import { createMemberWithPrivileges } from '../support/server';
+import { addCalendarMonths } from '../../src/domain/calendarDates';
+import { pressButton, renderApp } from '../support/renderApp';
+import { createMemberWithPrivileges, getDateFromToday } from '../support/server';
 
 test('Use limit: the one use of a month leads to "Renews in N days", counted to the anniversary', async () => {
   const { member } = await createMemberWithPrivileges({
     title: 'A free drink',
-    validFrom: '2023-11-27',
+    // Four years earlier, every day of the month exists, even 29 February.
+    validFrom: addCalendarMonths(getDateFromToday(17), -48),
     renewPeriod: 'monthly',
     usesPerPeriod: 1,
   });
-  setCurrentTime('2024-03-10T12:00');
   await renderApp({ member });
   await pressButton(/^A free drink/);
 
