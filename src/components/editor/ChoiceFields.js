@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { useFieldLimits, useRowField, useRowFormContext } from './rowFormContext';
 import { buildFieldRules } from '../forms/fieldRules';
-import { ChipGroup, MultipleChipGroup } from '../ui/Chip';
+import { MultipleChipGroup } from '../ui/Chip';
 import { DateField } from '../ui/DateField';
 import { Field } from '../ui/Field';
 import { RowGroup, SwitchRow } from '../ui/ListRow';
@@ -25,11 +25,22 @@ export function DateRangeFields({ startName, endName }) {
   );
 }
 
+/** One of `options`, in rows that wrap: a row that scrolls could hide the saved choice. */
+export function WrappingChipGroup({ options, value, onChange }) {
+  return (
+    <MultipleChipGroup
+      options={options.map((option) => ({ ...option, role: 'radio' }))}
+      values={[value]}
+      onChange={(values) => onChange(values.at(-1) ?? value)}
+    />
+  );
+}
+
 export function RowChoiceField({ name, options, hint }) {
   const { label, error, value, onChange } = useRowField(name);
   return (
     <Field label={label} hint={hint} error={error}>
-      <ChipGroup options={options} value={value} onChange={onChange} />
+      <WrappingChipGroup options={options} value={value} onChange={onChange} />
     </Field>
   );
 }

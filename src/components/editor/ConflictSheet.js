@@ -5,8 +5,8 @@ import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 
-/** Shows the `changes` that were saved while the form was open. */
-export function ConflictSheet({ noun, changes, conflictingNames, onSave, onClose }) {
+/** Shows the `changes` that were saved while the form was open, and offers `action` again. */
+export function ConflictSheet({ noun, changes, conflictingNames, action, onSave, onClose }) {
   return (
     <Sheet title={`This ${noun} changed while you were editing`} onClose={onClose}>
       <ChangeList changes={changes} />
@@ -20,7 +20,10 @@ export function ConflictSheet({ noun, changes, conflictingNames, onSave, onClose
       <AppText color="secondary">
         Nothing you entered is lost. The form now has their changes, with yours on top.
       </AppText>
-      <Button label="Save my changes" onPress={onSave} />
+      <Button
+        label={action.status ? `${action.label} anyway` : 'Save my changes'}
+        onPress={onSave}
+      />
       <Button variant="secondary" label="Review the form first" onPress={onClose} />
     </Sheet>
   );

@@ -44,7 +44,7 @@ export function PositionFields() {
   const mapHint = map.isAvailable ? ', or tap the map' : '';
   return (
     <>
-      <Field hint={`You can paste “latitude, longitude” into either box${mapHint}.`}>
+      <Field hint={`Paste “lat, lon” into either box${mapHint}.`}>
         <FieldRow>
           <RowTextField
             name="lat"

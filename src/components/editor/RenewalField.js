@@ -1,9 +1,9 @@
 import { useWatch } from 'react-hook-form';
 
+import { WrappingChipGroup } from './ChoiceFields';
 import { useRowField, useRowFormContext } from './rowFormContext';
 import { parseIntegerInput } from '../../domain/numberInput';
 import { describeRenewal, NAMED_RENEWALS } from '../../text/catalogLabels';
-import { ChipGroup } from '../ui/Chip';
 import { Field } from '../ui/Field';
 
 /** Sets `renewPeriod` and `renewInterval` together. A renewal without a name gets its own chip. */
@@ -15,7 +15,7 @@ export function RenewalField() {
   const selectedLabel = describeRenewal(renewal);
   const renewals = NAMED_RENEWALS.some(({ label }) => label === selectedLabel)
     ? NAMED_RENEWALS
-    : [{ ...renewal, label: selectedLabel }, ...NAMED_RENEWALS];
+    : [...NAMED_RENEWALS, { ...renewal, label: selectedLabel }];
 
   function selectRenewal(label) {
     const { renewPeriod, renewInterval } = renewals.find((option) => option.label === label);
@@ -25,7 +25,7 @@ export function RenewalField() {
 
   return (
     <Field label={field.label} error={field.error}>
-      <ChipGroup
+      <WrappingChipGroup
         options={renewals.map(({ label }) => ({ label, value: label }))}
         value={selectedLabel}
         onChange={selectRenewal}

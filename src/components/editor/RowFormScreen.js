@@ -46,6 +46,7 @@ function RowForm({ title, resource, loadedRow, initialValues, extraAction, child
         <ConflictSheet
           {...conflict}
           noun={RESOURCE_LABELS[resource].noun}
+          action={rowForm.lastAction}
           onSave={() => rowForm.submitForm(rowForm.lastAction)}
           onClose={rowForm.dismissConflict}
         />

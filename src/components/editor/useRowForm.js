@@ -32,7 +32,7 @@ export function useRowForm(resource, loadedRow, initialValues) {
   async function rebaseForm() {
     const { row, changes } = await fetchLatestRow(savedRow);
     const { edits, conflictingNames } = compareEdits(resource, form.getValues(), savedRow, row);
-    form.reset(buildValues(row));
+    form.reset(buildValues(row), { keepFieldsRef: true });
     for (const [name, value] of Object.entries(edits)) {
       form.setValue(name, value, { shouldDirty: true });
     }
