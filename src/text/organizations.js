@@ -37,11 +37,11 @@ export function getEditLabel({ tiers }) {
 }
 
 export function describeRemoval({ useCount }) {
-  const history = useCount > 0 ? `history of ${formatCount(useCount, 'use')}` : 'settings';
-  return (
-    'Its benefits leave your lists and their reminders are cancelled. ' +
-    `Your ${history} for them will be deleted, even if you add it again.`
-  );
+  const consequence =
+    useCount > 0
+      ? `Your history of ${formatCount(useCount, 'use')} is deleted for good.`
+      : 'You can add it again at any time.';
+  return `Its benefits leave your lists and their reminders are cancelled. ${consequence}`;
 }
 
 export function describeCampaignEnd({ endsAt }, today) {

@@ -75,7 +75,7 @@ function MembershipSheet({ orgId, initialOrganization, membership, onSave, onClo
               control={control}
               name="membershipStartDate"
               label="Member since (optional)"
-              hint="Some benefits count from the day you joined. You can add it later."
+              hint="Some benefits count from the day you joined."
               isClearable
             />
           )}

@@ -5,9 +5,7 @@ import { SPACING } from '../../constants/spacing';
 import { AppText } from '../ui/AppText';
 import { Pill } from '../ui/Pill';
 
-const MIN_TEXT_WIDTH = 112;
-
-/** The logo, name and `subtitle` of a row. `pill` wraps below them when the row is narrow. */
+/** The logo, name and `subtitle` of a row. `pill` wraps below them when they need the width. */
 export function OrganizationHeading({ organization, subtitle, pill }) {
   return (
     <View style={styles.heading}>
@@ -28,5 +26,5 @@ export function OrganizationHeading({ organization, subtitle, pill }) {
 const styles = StyleSheet.create({
   heading: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
-  texts: { flexGrow: 1, flexBasis: MIN_TEXT_WIDTH },
+  texts: { flexGrow: 1, flexShrink: 1 },
 });

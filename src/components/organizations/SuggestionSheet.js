@@ -49,7 +49,6 @@ export function SuggestionSheet({ initialName, onClose }) {
         label="Details (optional)"
         placeholder="Its website, or a benefit you know of"
         hint="Leave out account numbers and other personal details."
-        characterLimit={COMMENT_LIMITS.maxLength}
         multiline
       />
       <ErrorBanner message={formState.errors.root?.message} />

@@ -12,6 +12,7 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen, ScrollBody } from '../../components/ui/Screen';
+import { SectionHeader } from '../../components/ui/SectionHeader';
 import { Skeleton } from '../../components/ui/Skeleton';
 import {
   buildNonMemberBenefits,
@@ -24,6 +25,8 @@ import { useOrganization } from '../../queries/organizations';
 import { useProfile } from '../../queries/profile';
 import { NO_LONGER_OFFERED_BADGE } from '../../text/badges';
 import { getEditLabel } from '../../text/organizations';
+
+const TITLE = 'Organization';
 
 function listMemberSections({ membership, benefits }, today) {
   const { usableBenefits, otherBenefits } = partitionTierBenefits(benefits, today);
@@ -102,8 +105,14 @@ function OrganizationDetail({ navigation, query, summary }) {
       tone="neutral"
       icon={NO_LONGER_OFFERED_BADGE.icon}
       title={NO_LONGER_OFFERED_BADGE.label}
-      message="This organization has left Perkbell, so its benefits and reminders have stopped."
+      message="Perkbell doesn't list this organization's benefits any more, and their reminders have stopped."
     />
+  );
+  const branchSection = isOffered && (
+    <>
+      <SectionHeader title="Branches" />
+      <BranchPreview orgId={organization.id} />
+    </>
   );
   const addButton = !summary && isOffered && (
     <Button
@@ -114,13 +123,13 @@ function OrganizationDetail({ navigation, query, summary }) {
   );
 
   return (
-    <Screen footer={addButton}>
+    <Screen title={TITLE} footer={addButton}>
       <BenefitList
         query={query}
         items={items}
         header={header}
         emptyState={emptyState}
-        footer={isOffered && <BranchPreview orgId={organization.id} />}
+        footer={branchSection}
       />
       {membershipSheet}
       {brokenPageSheet}
@@ -143,7 +152,7 @@ export function OrganizationDetailScreen({ navigation, route }) {
 
   if (isSyncPending || !organizationQuery.data) {
     return (
-      <Screen>
+      <Screen title={TITLE}>
         <ScrollBody>
           <QueryState
             query={isSyncPending ? benefitsQuery : organizationQuery}

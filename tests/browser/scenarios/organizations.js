@@ -1,0 +1,192 @@
+const login = 'sam@example.com';
+const SEARCH_LABEL = 'Search banks, insurers, shops';
+const LONG_NAME = 'Greater Willamette Valley Public Library and Museum Friends Association';
+
+const pressRow = (phone, name) => phone.pressButton(new RegExp(`^${name},`));
+
+function openOrganizations(phone) {
+  return phone.pressTab(/^Organizations/);
+}
+
+async function openDetail(phone, name = 'Larkfield Bank') {
+  await openOrganizations(phone);
+  await phone.pressButton(new RegExp(`^${name},.*(active|offered)$`));
+  await phone.waitForText('Website');
+}
+
+async function openSearch(phone, text = '') {
+  await openOrganizations(phone);
+  await phone.pressButton('Add an organization');
+  await phone.typeText(SEARCH_LABEL, text);
+}
+
+async function openTierSheet(phone, name) {
+  await openSearch(phone, name);
+  await pressRow(phone, name);
+}
+
+async function openBranches(phone) {
+  await openDetail(phone);
+  await phone.pressButton(/^See all/);
+}
+
+async function createLongNameMember(server) {
+  const member = await server.createMember();
+  const { items } = await member.client.get('/organizations', { params: { q: LONG_NAME } });
+  const nickname = 'The family card that Grandma gave to us';
+  await server.addMembership(member, items[0], { tier: 'Household', nickname });
+  return member;
+}
+
+async function removeOnAnotherPhone({ member, setConnected }) {
+  const { items } = await member.client.get('/memberships');
+  await setConnected(false);
+  await member.client.delete(`/memberships/${items[0].id}`);
+  await setConnected(true);
+}
+
+async function createMemberWithChangedOrganizations(server) {
+  const member = await createLongNameMember(server);
+  const editor = await server.createMember({ role: 'editor' });
+  const changesByName = {
+    'Willow Cinemas': { tiers: ['Standard', 'Premiere'] },
+    'Zenith Fuel': { status: 'archived' },
+  };
+  for (const [name, changes] of Object.entries(changesByName)) {
+    const organization = await server.createOrganization({ name });
+    await server.addMembership(member, organization);
+    const [{ id, version }] = await server.listRows('organizations', { id: organization.id });
+    await editor.client.patch(`/editor/organizations/${id}`, { version, ...changes });
+  }
+  return member;
+}
+
+let changedMemberPromise;
+const loginWithChanges = (server) =>
+  (changedMemberPromise ??= createMemberWithChangedOrganizations(server));
+const loginAsNewMember = (server) => server.createMember();
+
+/** Returns a `run` function that takes `steps` in order. */
+function runSteps(...steps) {
+  return async (phone) => {
+    for (const step of steps) await step(phone);
+  };
+}
+
+const press = (name) => (phone) => phone.pressButton(name);
+const waitForText = (text) => (phone) => phone.waitForText(text);
+const disconnectNetwork = (phone) => phone.setConnected(false);
+
+async function swipeRow({ page }) {
+  const row = page.getByRole('button', { name: /^Alder Health,.*active$/ });
+  await row.hover();
+  const { x, y } = await row.boundingBox();
+  // A mouse drag would end in a click on the row.
+  const devTools = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, ...touchPoints) =>
+    devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await dispatchTouch('touchStart', { x: x + 200, y: y + 20 });
+  for (let offset = 180; offset >= 40; offset -= 20) {
+    await dispatchTouch('touchMove', { x: x + offset, y: y + 20 });
+  }
+  await dispatchTouch('touchEnd');
+}
+
+const openMenu = runSteps(openOrganizations, press('Options for Larkfield Bank'));
+const chooseGoldTier = runSteps(
+  (phone) => openTierSheet(phone, 'Larkfield Bank'),
+  (phone) => phone.pressControl('radio', /^Gold/),
+  (phone) => phone.typeText('Nickname (optional)', 'Everyday card'),
+);
+const searchWithoutMatch = runSteps(
+  (phone) => openSearch(phone, 'Ridgeline Union'),
+  waitForText('No match'),
+);
+
+module.exports = [
+  { name: 'organizations', login, run: runSteps(openOrganizations, waitForText('Everyday card')) },
+  { name: 'organizations-swipe', login, run: runSteps(openOrganizations, swipeRow) },
+  { name: 'organizations-menu', login, run: openMenu },
+  { name: 'organizations-remove', login, run: runSteps(openMenu, press('Remove')) },
+  { name: 'organizations-empty', login: loginAsNewMember, run: openOrganizations },
+  { name: 'organizations-loading', login, pendingPath: '/catalog', run: openOrganizations },
+  {
+    name: 'organizations-error',
+    login,
+    failingPath: '/catalog',
+    run: runSteps(openOrganizations, waitForText('Retry')),
+  },
+  {
+    name: 'organizations-offline',
+    login,
+    run: runSteps(openOrganizations, waitForText('Everyday card'), disconnectNetwork),
+  },
+  { name: 'organizations-changed', login: loginWithChanges, run: openOrganizations },
+
+  { name: 'organization-detail', login, run: openDetail },
+  { name: 'organization-detail-edit', login, run: runSteps(openDetail, press('Edit tier')) },
+  {
+    name: 'organization-detail-branches',
+    login,
+    run: runSteps(openDetail, (phone) => phone.scrollToText('See all')),
+  },
+  {
+    name: 'organization-detail-branches-error',
+    login,
+    failingPath: '/organizations/',
+    run: runSteps(openDetail, (phone) => phone.scrollToText('Retry loading')),
+  },
+  {
+    name: 'organization-detail-not-added',
+    login: createLongNameMember,
+    run: runSteps(
+      (phone) => openDetail(phone, LONG_NAME),
+      removeOnAnotherPhone,
+      waitForText('Member benefits'),
+    ),
+  },
+  {
+    name: 'organization-detail-long-name',
+    login: loginWithChanges,
+    run: (phone) => openDetail(phone, LONG_NAME),
+  },
+  {
+    name: 'organization-detail-empty',
+    login: loginWithChanges,
+    run: (phone) => openDetail(phone, 'Willow Cinemas'),
+  },
+  {
+    name: 'organization-detail-archived',
+    login: loginWithChanges,
+    run: (phone) => openDetail(phone, 'Zenith Fuel'),
+  },
+
+  { name: 'organization-branches', login, run: openBranches },
+  { name: 'organization-branches-offline', login, run: runSteps(openBranches, disconnectNetwork) },
+
+  { name: 'organization-add', login, run: runSteps(openSearch, waitForText('Bastion Mutual')) },
+  { name: 'organization-add-loading', login, pendingPath: '/organizations', run: openSearch },
+  {
+    name: 'organization-add-error',
+    login,
+    failingPath: '/organizations',
+    run: runSteps(openSearch, waitForText('Retry')),
+  },
+  { name: 'organization-add-tier', login: loginAsNewMember, run: chooseGoldTier },
+  {
+    name: 'organization-add-offline',
+    login: loginAsNewMember,
+    run: runSteps(chooseGoldTier, disconnectNetwork, press('Add Larkfield Bank')),
+  },
+  {
+    name: 'organization-add-long-name',
+    login,
+    run: runSteps((phone) => openTierSheet(phone, LONG_NAME), press(`Add ${LONG_NAME}`)),
+  },
+  { name: 'organization-add-no-match', login, run: searchWithoutMatch },
+  {
+    name: 'organization-add-suggestion',
+    login,
+    run: runSteps(searchWithoutMatch, press('Suggest an organization')),
+  },
+];
