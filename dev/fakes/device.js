@@ -2,6 +2,7 @@ import { createListenerSet } from './listeners';
 
 export function createFakeDevice({
   timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone,
+  isForeground = true,
 } = {}) {
   const { addListener, callListeners } = createListenerSet();
   const device = {
@@ -10,11 +11,15 @@ export function createFakeDevice({
     getTimeZone: () => device.timeZone,
     getRegionCode: () => 'US',
     openSystemSettings: async () => void (device.systemSettingsOpenCount += 1),
+    isForeground: () => isForeground,
     subscribeToForeground: addListener,
 
     timeZone,
     systemSettingsOpenCount: 0,
-    setForeground: callListeners,
+    setForeground(value) {
+      isForeground = value;
+      callListeners(value);
+    },
   };
   return device;
 }

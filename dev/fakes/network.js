@@ -1,13 +1,34 @@
 import axios, { AxiosError, getAdapter } from 'axios';
+import { io } from 'socket.io-client';
 
 import { createListenerSet } from './listeners';
 
-/** Passes requests to `sendRequest` until `setConnected(false)` turns airplane mode on. */
+/** Has the members of a Socket.IO client that the app uses, and opens no connection. */
+function createFakeSocket(subscribeToEvents) {
+  const socket = {
+    active: false,
+    connect: () => void (socket.active = true),
+    disconnect: () => void (socket.active = false),
+    on: (eventName, listener) =>
+      subscribeToEvents(
+        (name, payload) => socket.active && name === eventName && listener(payload),
+      ),
+  };
+  return socket;
+}
+
+/**
+ * Passes requests to `sendRequest` until `setConnected(false)` turns airplane mode on. The socket
+ * reaches the server only with `hasRealSocket`.
+ */
 export function createFakeNetwork({
   isConnected = true,
+  hasRealSocket = false,
   sendRequest = getAdapter(axios.defaults.adapter),
 } = {}) {
   const { addListener, callListeners } = createListenerSet();
+  const socketEvents = createListenerSet();
+  const sockets = [];
   let interceptRequest = (config, forwardRequest) => forwardRequest(config);
 
   return {
@@ -15,11 +36,18 @@ export function createFakeNetwork({
       if (!isConnected) throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
       return interceptRequest(config, sendRequest);
     },
+    createSocket(url, options) {
+      sockets.push(hasRealSocket ? io(url, options) : createFakeSocket(socketEvents.addListener));
+      return sockets.at(-1);
+    },
     subscribeToConnection(listener) {
       listener(isConnected);
       return addListener(listener);
     },
 
+    sockets,
+    /** Delivers `(eventName, payload)` to the fake socket, if the app has it open. */
+    emitSocketEvent: socketEvents.callListeners,
     setConnected(value) {
       isConnected = value;
       callListeners(value);

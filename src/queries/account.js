@@ -2,16 +2,26 @@
 import { QueryClient } from '@tanstack/react-query';
 import { createStore } from 'zustand';
 
-import { sendStateChange, STATES_KEY } from './states';
+import { createAccountSync, refetchResources, SYNCED_RESOURCES } from './accountSync';
+import { CATALOG_KEY } from './catalog';
+import { sendStateChange } from './states';
 import { revokeSession } from '../api/auth';
 import { createApiClient } from '../api/client';
 import { computeRetryDelay } from '../domain/backoff';
 import { createAccountStorage } from '../store/accountStorage';
 import { loadMutationQueue } from '../store/mutationQueue';
+import { useNearbyStore } from '../store/nearbyStore';
 import { createQueryPersistence } from '../store/queryPersistence';
-import { showToast } from '../store/toastStore';
+import { hideToast, showToast, useToastStore } from '../store/toastStore';
+import {
+  describeRejectedChange,
+  describeUnreadableChanges,
+  STORAGE_FULL_MESSAGE,
+} from '../text/sync';
 
 const MAX_RETRY_COUNT = 2;
+// Past this Retry-After, a screen shows the error instead of its skeleton.
+const MAX_RETRY_AFTER_SECONDS = 10;
 const STALE_TIME_MILLISECONDS = 60_000;
 
 function createQueryClient(connectionStore) {
@@ -22,8 +32,9 @@ function createQueryClient(connectionStore) {
         networkMode: 'always',
         staleTime: STALE_TIME_MILLISECONDS,
         retry: (failureCount, error) =>
-          error.isRetryable &&
+          Boolean(error.isRetryable) &&
           failureCount < MAX_RETRY_COUNT &&
+          (error.retryAfterSeconds ?? 0) <= MAX_RETRY_AFTER_SECONDS &&
           connectionStore.getState().isConnected,
         retryDelay: computeRetryDelay,
       },
@@ -32,75 +43,98 @@ function createQueryClient(connectionStore) {
   });
 }
 
-export async function openAccount(services, sessionStore) {
-  const { session, endSession } = sessionStore.getState();
-  const connectionStore = createStore(() => ({ isConnected: true, isServerReachable: true }));
-  const queryClient = createQueryClient(connectionStore);
-  const accountStorage = createAccountStorage(services.storage, session.profile.id);
-  const persistence = createQueryPersistence(accountStorage, queryClient);
-  let cleanUpFunctions = [];
-
-  const client = createApiClient(services, {
-    token: session.token,
-    onSettled(error) {
-      connectionStore.setState({ isServerReachable: !error?.isConnectionError });
-      if (error?.status === 401) closeAccount({ isErased: error.code === 'account_deleted' });
-    },
-  });
-
-  await persistence.restoreQueries();
-  const queue = await loadMutationQueue({
+function loadAccountQueue({ accountStorage, client, queryClient, persistence }) {
+  const showError = (message) => showToast({ message, isError: true });
+  return loadMutationQueue({
     accountStorage,
     async sendChange(change) {
       await sendStateChange(client, queryClient, change);
+      // The stored states have to hold the change before the queue drops it.
       await persistence.waitForWrites();
     },
-    onRejected: ({ privilege }) =>
-      showToast({
-        message: `Your change to “${privilege.title}” couldn't be saved.`,
-        isError: true,
-      }),
-    onDrained() {
-      queryClient.invalidateQueries({ queryKey: STATES_KEY });
-      queryClient.invalidateQueries({ queryKey: ['reminders'] });
+    freeStorage: persistence.clearCache,
+    onAnswered: () => refetchResources(queryClient, ['states', 'reminders']),
+    onRejected({ body, privilege }) {
+      // To the member, opening an offer is not a change.
+      if (!body.offerClickEvent) showError(describeRejectedChange(privilege));
     },
+    onWriteFailed: () => showError(STORAGE_FULL_MESSAGE),
+    onUnreadable: (recordCount) => showError(describeUnreadableChanges(recordCount)),
   });
+}
 
-  /** Sends waiting changes and refetches what is on screen. */
-  function syncAccount() {
-    queue.sendChanges();
-    return queryClient.invalidateQueries();
+/**
+ * Reads the cache and the queue of `session`. Two accounts on one storage would both send the
+ * queue, so only ./sharedAccount calls this: a background task uses its `runWithAccount`.
+ */
+export async function openAccount(
+  services,
+  sessionStore,
+  session = sessionStore.getState().session,
+) {
+  const connectionStore = createStore(() => ({ isConnected: true, isServerReachable: true }));
+  const queryClient = createQueryClient(connectionStore);
+  const accountStorage = createAccountStorage(services.storage, session.profile.id);
+  const persistence = createQueryPersistence(accountStorage, queryClient, {
+    catalogKey: CATALOG_KEY,
+    essentialResources: SYNCED_RESOURCES,
+  });
+  const client = createApiClient(services, { token: session.token, onSettled: handleSettled });
+  let closePromise = null;
+  let isStopped = false;
+
+  const [queue] = await Promise.all([
+    loadAccountQueue({ accountStorage, client, queryClient, persistence }),
+    persistence.restoreQueries(),
+  ]);
+  const stopPersisting = persistence.startPersisting();
+  const account = { session, client, queryClient, accountStorage, connectionStore, queue };
+  const sync = createAccountSync(services, account);
+
+  function handleSettled(error) {
+    // The session may be open again, and that account has to be the one that closes it.
+    if (isStopped && !closePromise) return;
+    connectionStore.setState({ isServerReachable: !error?.isConnectionError });
+    if (error?.isConnectionError || error?.status === 503) sync.scheduleProbe(error);
+    if (error?.status === 401) closeAccount({ isErased: error.code === 'account_deleted' });
   }
 
-  function handleConnectionChange(isConnected) {
-    const wasConnected = connectionStore.getState().isConnected;
-    connectionStore.setState({ isConnected });
-    if (isConnected && !wasConnected) syncAccount();
+  async function stopWriters() {
+    sync.stopSync();
+    stopPersisting();
+    await queue.waitForWrites();
+    await persistence.waitForWrites();
   }
 
-  function startSync() {
-    cleanUpFunctions = [
-      persistence.startPersisting(),
-      services.network.subscribeToConnection(handleConnectionChange),
-      services.device.subscribeToForeground((isForeground) => isForeground && syncAccount()),
-      queue.stopSending,
-    ];
-    queue.startSending();
+  /** Stops the account for good. Resolves when it has no write in flight. */
+  async function stopSync() {
+    isStopped = true;
+    await stopWriters();
+    await closePromise;
+    queryClient.clear();
   }
 
-  function stopSync() {
-    cleanUpFunctions.splice(0).forEach((cleanUp) => cleanUp());
+  async function endSession() {
+    const writersPromise = stopWriters();
+    useNearbyStore.setState(useNearbyStore.getInitialState(), true);
+    // An Undo would otherwise still reach this account's queue.
+    if (useToastStore.getState().toast?.action) hideToast();
+    // One failing step must not leave the data of the others behind.
+    await Promise.allSettled(
+      [
+        () => sessionStore.getState().endSession(),
+        () => writersPromise.then(persistence.clearCache),
+        () => services.notifications.clearNotifications(),
+        () => services.sharing.removeSharedFiles(),
+      ].map(async (runStep) => runStep()),
+    );
   }
 
   /** Ends the session on this phone. The queue stays for the next sign-in unless `isErased`. */
   async function closeAccount({ isErased = false } = {}) {
-    if (sessionStore.getState().session?.token !== session.token) return;
-    stopSync();
-    endSession();
-    services.sharing.removeSharedFiles();
-    await services.notifications.clearNotifications();
-    await persistence.clearCache();
-    if (isErased) await accountStorage.removeRecords();
+    if (sessionStore.getState().session?.token === session.token) closePromise = endSession();
+    await closePromise;
+    if (isErased) await accountStorage.eraseAccount();
   }
 
   async function signOut() {
@@ -109,16 +143,13 @@ export async function openAccount(services, sessionStore) {
     await revokeSession(client).catch(() => {});
   }
 
+  const { startSync, syncAccount, subscribeToReminders } = sync;
   return {
-    session,
-    client,
-    queryClient,
-    accountStorage,
-    connectionStore,
-    queue,
+    ...account,
     startSync,
     stopSync,
     syncAccount,
+    subscribeToReminders,
     closeAccount,
     signOut,
   };

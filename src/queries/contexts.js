@@ -9,7 +9,7 @@ export function useSessionStore() {
   return use(SessionStoreContext);
 }
 
-/** Returns the result of `openAccount`, or null while signed out. */
+/** Returns the open account (see `openAccount`), or null while signed out. */
 export function useAccount() {
   return use(AccountContext);
 }

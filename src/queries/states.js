@@ -23,6 +23,9 @@ export function buildStatesQuery({ client }) {
 
 export async function sendStateChange(client, queryClient, change) {
   const state = await updateState(client, change.privilegeId, change.body);
+  if (!state.usageEvents) {
+    throw new Error(`The response for privilege ${change.privilegeId} is not a state.`);
+  }
   // A fetch that began before this write would otherwise replace it with older states.
   await queryClient.cancelQueries({ queryKey: STATES_KEY });
   queryClient.setQueryData(

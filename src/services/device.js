@@ -10,6 +10,7 @@ export const device = {
   /** Returns an ISO 3166 country code, or null. */
   getRegionCode: () => getLocales()[0].regionCode,
   openSystemSettings: () => Linking.openSettings(),
+  isForeground: () => AppState.currentState !== 'background',
 
   /** Calls `listener(isForeground)` on each change. Returns the function that stops it. */
   subscribeToForeground(listener) {

@@ -1,10 +1,21 @@
 /** Returns the part of `storage` that belongs to one account, holding versioned JSON records. */
 export function createAccountStorage(storage, userId) {
   const keyPrefix = `account/${userId}/`;
+  let isErased = false;
 
-  async function listKeys(namePrefix) {
+  async function listRecordNames(namePrefix) {
     const keys = await storage.getAllKeys();
-    return keys.filter((key) => key.startsWith(keyPrefix + namePrefix));
+    return keys
+      .filter((key) => key.startsWith(keyPrefix + namePrefix))
+      .map((key) => key.slice(keyPrefix.length));
+  }
+
+  async function removeNamedRecords(names) {
+    if (names.length > 0) await storage.multiRemove(names.map((name) => keyPrefix + name));
+  }
+
+  async function removeRecords(namePrefix) {
+    await removeNamedRecords(await listRecordNames(namePrefix));
   }
 
   return {
@@ -12,13 +23,17 @@ export function createAccountStorage(storage, userId) {
     async readRecord(name) {
       return JSON.parse(await storage.getItem(keyPrefix + name));
     },
-    writeRecord: (name, record) => storage.setItem(keyPrefix + name, JSON.stringify(record)),
-    removeRecord: (name) => storage.removeItem(keyPrefix + name),
-    async listRecordNames(namePrefix) {
-      return (await listKeys(namePrefix)).map((key) => key.slice(keyPrefix.length));
+    async writeRecord(name, record) {
+      if (!isErased) await storage.setItem(keyPrefix + name, JSON.stringify(record));
     },
-    async removeRecords(namePrefix = '') {
-      await storage.multiRemove(await listKeys(namePrefix));
+    removeRecord: (name) => storage.removeItem(keyPrefix + name),
+    listRecordNames,
+    removeNamedRecords,
+    removeRecords,
+    /** Removes every record, and ignores later writes. */
+    eraseAccount() {
+      isErased = true;
+      return removeRecords('');
     },
   };
 }

@@ -1,79 +1,129 @@
 /** State changes are persisted first, sent one at a time in order, and removed once answered. */
 import { createStore } from 'zustand';
 
-import { computeRetryDelay } from '../domain/backoff';
+import { loadQueueRecords } from './queueRecords';
+import { ApiError } from '../api/client';
+import { computeRetryDelay, getRetryAfterMilliseconds } from '../domain/backoff';
 
-const RECORD_NAME = 'queue';
-const FORMAT_VERSION = 1;
+/** Only the API's refusal of the change itself drops it. A 401 refuses the session. */
+function isRejection(error) {
+  return error instanceof ApiError && !error.isRetryable && error.status !== 401;
+}
 
 /**
  * @param {object} options
- * @param {(change) => Promise<void>} options.sendChange Rejects with an `ApiError`.
- * @param {(change, error) => void} options.onRejected Called for a change that was rolled back.
- * @param {() => void} options.onDrained
+ * @param {(change) => Promise<void>} options.sendChange Must be idempotent.
+ * @param {() => Promise<void>} options.freeStorage
+ * @param {() => Promise<void>} options.onAnswered Called after a run of answered changes.
+ * @param {(change) => void} options.onRejected Called for a change that was rolled back.
+ * @param {() => void} options.onWriteFailed The change is then queued in memory only.
+ * @param {(recordCount: number) => void} options.onUnreadable
  */
-export async function loadMutationQueue({ accountStorage, sendChange, onRejected, onDrained }) {
-  const record = await accountStorage.readRecord(RECORD_NAME);
-  const store = createStore(() => ({ changes: record?.changes ?? [] }));
+export async function loadMutationQueue({
+  accountStorage,
+  sendChange,
+  freeStorage,
+  onAnswered,
+  onRejected,
+  onWriteFailed,
+  onUnreadable,
+}) {
+  const records = await loadQueueRecords(accountStorage, freeStorage);
+  if (records.newUnreadableCount > 0) onUnreadable(records.newUnreadableCount);
+  const store = createStore(() => ({ changes: records.changes }));
+  const getChanges = () => store.getState().changes;
+  const unstoredChanges = new Set();
   let lastWrite = Promise.resolve();
+  let currentRun = null;
   let isStarted = false;
-  let isSending = false;
   let failureCount = 0;
+  let retryAfterTime = 0;
   let retryTimer;
 
-  function setChanges(changes) {
-    store.setState({ changes });
-    const writeChanges = () =>
-      accountStorage.writeRecord(RECORD_NAME, { formatVersion: FORMAT_VERSION, changes });
-    lastWrite = lastWrite.then(writeChanges, writeChanges);
+  function storeChanges(changes) {
+    lastWrite = lastWrite.then(async () => {
+      for (const change of changes) {
+        await records.writeChange(change).then(
+          () => unstoredChanges.delete(change),
+          () => unstoredChanges.add(change),
+        );
+      }
+    });
     return lastWrite;
   }
 
-  /** Returns false if `change` has to be sent again. */
+  function removeChange(change) {
+    unstoredChanges.delete(change);
+    store.setState({ changes: getChanges().filter((item) => item !== change) });
+    lastWrite = lastWrite.then(() => records.removeChange(change));
+    return lastWrite;
+  }
+
+  function scheduleRetry(error) {
+    retryAfterTime = Date.now() + getRetryAfterMilliseconds(error);
+    retryTimer = setTimeout(retryChanges, computeRetryDelay(failureCount++, error));
+  }
+
+  function retryChanges() {
+    retryAfterTime = 0;
+    storeChanges([...unstoredChanges]);
+    startRun();
+  }
+
+  /** Returns false if `change` stays in the queue. */
   async function attemptChange(change) {
-    try {
-      await sendChange(change);
-    } catch (error) {
-      if (error.isRetryable || error.status === 401) return false;
-      onRejected(change, error);
+    await lastWrite;
+    if (!isStarted) return false;
+    const [{ status, reason: error }] = await Promise.allSettled([sendChange(change)]);
+    // A stopped queue may have been loaded again, and its records are then no longer its own.
+    if (!isStarted) return false;
+    if (status === 'rejected' && !isRejection(error)) {
+      scheduleRetry(error);
+      return false;
     }
+    failureCount = 0;
+    if (status === 'rejected') onRejected(change);
+    await removeChange(change);
     return true;
   }
 
-  async function sendChanges() {
-    if (isSending || store.getState().changes.length === 0) return;
-    isSending = true;
-    clearTimeout(retryTimer);
-    while (isStarted && store.getState().changes.length > 0) {
-      await lastWrite;
-      const isAnswered = await attemptChange(store.getState().changes[0]);
-      if (!isStarted) break;
-      if (!isAnswered) {
-        retryTimer = setTimeout(sendChanges, computeRetryDelay(failureCount++));
-        break;
-      }
-      failureCount = 0;
-      await setChanges(store.getState().changes.slice(1));
+  async function sendUntilFailure() {
+    let answeredCount = 0;
+    while (getChanges().length > 0 && (await attemptChange(getChanges()[0]))) answeredCount += 1;
+    currentRun = null;
+    if (answeredCount > 0 && isStarted) await onAnswered();
+  }
+
+  async function startRun() {
+    const isThrottled = Date.now() < retryAfterTime;
+    if (!currentRun && isStarted && !isThrottled && getChanges().length > 0) {
+      clearTimeout(retryTimer);
+      currentRun = sendUntilFailure();
     }
-    isSending = false;
-    if (store.getState().changes.length === 0) onDrained();
+    await currentRun;
   }
 
   return {
     store,
-    sendChanges,
+    /** Skips the backoff but not a Retry-After. Resolves when the queue is empty or has to wait. */
+    sendChanges() {
+      failureCount = 0;
+      return startRun();
+    },
     /** @param {import('../domain/stateChanges').StateChange} change */
     async enqueueChange(change) {
-      await setChanges([...store.getState().changes, change]);
-      sendChanges();
+      store.setState({ changes: [...getChanges(), change] });
+      await storeChanges([change]);
+      if (unstoredChanges.has(change)) onWriteFailed();
+      startRun();
     },
     startSending() {
       isStarted = true;
-      sendChanges();
     },
     stopSending() {
       isStarted = false;
       clearTimeout(retryTimer);
     },
+    waitForWrites: () => lastWrite,
   };
 }

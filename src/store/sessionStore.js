@@ -4,6 +4,8 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 const STORAGE_KEY = 'session';
 const FORMAT_VERSION = 1;
 
+const storeByStorage = new WeakMap();
+
 /** Returns a store whose `session` is `{token, profile}`, or null while signed out. */
 function createSessionStore(storage) {
   return createStore(
@@ -24,8 +26,15 @@ function createSessionStore(storage) {
   );
 }
 
-export async function loadSessionStore(storage) {
-  const store = createSessionStore(storage);
+async function hydrateStore(store) {
   await store.persist.rehydrate();
   return store;
+}
+
+/** Resolves with one store per `storage`, so that the app sees a background task's sign-out. */
+export function loadSessionStore(storage) {
+  if (!storeByStorage.has(storage)) {
+    storeByStorage.set(storage, hydrateStore(createSessionStore(storage)));
+  }
+  return storeByStorage.get(storage);
 }

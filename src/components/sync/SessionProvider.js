@@ -2,39 +2,30 @@ import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { openAccount } from '../../queries/account';
 import { BenefitsProvider } from '../../queries/benefits';
 import { AccountContext, SessionStoreContext } from '../../queries/contexts';
+import { acquireAccount } from '../../queries/sharedAccount';
 import { useServices } from '../../services/context';
 import { loadSessionStore } from '../../store/sessionStore';
 
-/** Returns the result of `loadValue`, or null until it resolves. A failure reaches the error boundary. */
-function useLoadedValue(loadValue) {
-  const [result, setResult] = useState({ value: null });
-  const [loadOnce] = useState(() => loadValue);
+/** Returns the account, or null until it is open. A failure reaches the error boundary. */
+function useSharedAccount(sessionStore) {
+  const services = useServices();
+  const [{ account, error }, setResult] = useState({ account: null });
   useEffect(() => {
-    loadOnce().then(
-      (value) => setResult({ value }),
-      (error) => setResult({ error }),
+    const { accountPromise, releaseAccount } = acquireAccount(services, sessionStore);
+    accountPromise.then(
+      (value) => setResult({ account: value }),
+      (reason) => setResult({ error: reason }),
     );
-  }, [loadOnce]);
-  if (result.error) throw result.error;
-  return result.value;
+    return () => void releaseAccount();
+  }, [services, sessionStore]);
+  if (error) throw error;
+  return account;
 }
 
 function SignedInProvider({ sessionStore, children }) {
-  const services = useServices();
-  const account = useLoadedValue(() => openAccount(services, sessionStore));
-
-  useEffect(() => {
-    if (!account) return undefined;
-    account.startSync();
-    return () => {
-      account.stopSync();
-      account.queryClient.clear();
-    };
-  }, [account]);
-
+  const account = useSharedAccount(sessionStore);
   if (!account) return null;
   return (
     <AccountContext value={account}>
@@ -72,7 +63,10 @@ function SessionSwitch({ sessionStore, children }) {
 /** Renders `children` once the stored session and its cache are read, and anew for each session. */
 export function SessionProvider({ children }) {
   const { storage } = useServices();
-  const sessionStore = useLoadedValue(() => loadSessionStore(storage));
+  const [sessionStore, setSessionStore] = useState(null);
+  useEffect(() => {
+    loadSessionStore(storage).then(setSessionStore);
+  }, [storage]);
   if (!sessionStore) return null;
   return (
     <SessionStoreContext value={sessionStore}>
