@@ -48,10 +48,21 @@ function isValidOnDate({ kind, eventDate }, { privilege, anchorDate, state }, da
 }
 
 function isValidReminder(reminder, benefit) {
-  if (!benefit?.isEligible || !benefit.state.remind || benefit.state.dismissed) return false;
+  if (!benefit.isEligible || !benefit.state.remind || benefit.state.dismissed) return false;
   // Quiet hours can postpone a reminder to a date on which the benefit is gone.
   const dates = new Set([reminder.dueDate, reminder.fireDate]);
   return [...dates].every((date) => isValidOnDate(reminder, benefit, date));
+}
+
+const lastCheckByReminder = new WeakMap();
+
+/** Memoized, so that a change to one benefit does not evaluate the periods of all the others. */
+function isValidReminderMemoized(reminder, benefit) {
+  if (!benefit) return false;
+  if (lastCheckByReminder.get(reminder)?.benefit !== benefit) {
+    lastCheckByReminder.set(reminder, { benefit, isValid: isValidReminder(reminder, benefit) });
+  }
+  return lastCheckByReminder.get(reminder).isValid;
 }
 
 /**
@@ -63,7 +74,7 @@ export function selectValidReminders(schedule, benefits) {
   const benefitById = new Map(benefits.map((benefit) => [benefit.id, benefit]));
   return schedule.flatMap((reminder) => {
     const benefit = benefitById.get(reminder.privilegeId);
-    if (!isValidReminder(reminder, benefit)) return [];
+    if (!isValidReminderMemoized(reminder, benefit)) return [];
     return {
       ...reminder,
       privilegeTitle: benefit.privilege.title,

@@ -75,7 +75,7 @@ export const notifications = {
     await createChannel();
     await Notifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data, sound: 'default' },
+      content: { title, body, data, sound: true },
       trigger: {
         type: Notifications.SchedulableTriggerInputTypes.DATE,
         date: fireTime,

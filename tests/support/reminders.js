@@ -38,3 +38,16 @@ export async function createReminderMember({ hour = 6, ...profileFields }, ...fi
   const appOptions = { member, device: { timeZone } };
   return { member, organization, privileges, appOptions, addPrivilege, getDate, getTime };
 }
+
+/** Creates a member with a renewal on every date: "Treat N" renews N days from today, and weekly. */
+export async function createMemberWithDailyReminders() {
+  const result = await createReminderMember({});
+  for (let index = 0; index < 7; index += 1) {
+    await result.addPrivilege({
+      title: `Treat ${index}`,
+      renewPeriod: 'weekly',
+      validFrom: result.getDate(index - 14),
+    });
+  }
+  return result;
+}

@@ -26,17 +26,21 @@ export function LeadDaysField() {
   return (
     <View style={styles.field}>
       <AppText variant="bodyStrong">Days before a benefit ends</AppText>
-      <MultipleChipGroup
-        options={OPTIONS}
-        values={profile.reminderLeadDays}
-        onChange={changeLeadDays}
-        chipStyle={styles.chip}
-      />
+      <View style={styles.chips}>
+        <MultipleChipGroup
+          options={OPTIONS}
+          values={profile.reminderLeadDays}
+          onChange={changeLeadDays}
+          chipStyle={styles.chip}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   field: { gap: SPACING.md, paddingVertical: SPACING.md },
+  // Five targets of 44 points need 2 more than the card has on a screen of 320.
+  chips: { marginHorizontal: -1 },
   chip: { flexGrow: 1, flexBasis: 0, paddingHorizontal: 0 },
 });

@@ -14,7 +14,7 @@ export function ReminderRow({ reminder, isUnread }) {
   const navigation = useNavigation();
   const { privilegeId, privilegeTitle, organization } = reminder;
   const pill = describeReminderEvent(reminder, useToday());
-  const label = [privilegeTitle, organization.name, pill.label, isUnread && 'New'];
+  const label = [privilegeTitle, organization.name, pill.label, isUnread && 'Unread'];
 
   return (
     <Card
@@ -30,7 +30,7 @@ export function ReminderRow({ reminder, isUnread }) {
         </AppText>
         <View style={styles.pills}>
           <Pill {...pill} />
-          {isUnread && <Pill label="New" icon="notifications" />}
+          {isUnread && <Pill label="Unread" icon="notifications" />}
         </View>
       </View>
       <View style={styles.chevron}>

@@ -85,7 +85,7 @@ export function ReminderInboxScreen({ navigation, route }) {
       <EmptyState
         icon="calendar-outline"
         title="Nothing coming up"
-        message="You have no reminders in the next 90 days. More organizations bring more benefits to watch."
+        message="You have no reminders in the next 90 days. Add an organization to keep track of more benefits."
         action={{
           label: 'Add Organization',
           icon: 'add',
