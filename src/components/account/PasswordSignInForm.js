@@ -39,5 +39,5 @@ export function PasswordSignInForm({ canResetPassword }) {
 }
 
 const styles = StyleSheet.create({
-  resetButton: { alignSelf: 'flex-end', marginVertical: -SPACING.sm, marginRight: -SPACING.md },
+  resetButton: { alignSelf: 'flex-end', marginVertical: -SPACING.md, marginRight: -SPACING.md },
 });

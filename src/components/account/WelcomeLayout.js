@@ -24,7 +24,7 @@ export function WelcomeLayout({ headline, tagline, children }) {
   const isFocused = useIsFocused();
   const isCompact = useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT;
   return (
-    <BrandGradient end={{ x: 1, y: 0.45 }} style={[styles.screen, { paddingTop: insets.top }]}>
+    <BrandGradient end={{ x: 1, y: 0.3 }} style={[styles.screen, { paddingTop: insets.top }]}>
       {isFocused && <StatusBar style="light" />}
       <KeyboardAwareScrollView
         bottomOffset={KEYBOARD_CLEARANCE}
@@ -101,7 +101,7 @@ const useStyles = createThemedStyles((colors) => ({
   tagline: { fontSize: 15, lineHeight: 22 },
   panel: {
     flexGrow: 1,
-    gap: SPACING.md,
+    gap: SPACING.lg,
     paddingTop: SPACING.xl,
     paddingHorizontal: SPACING.gutter,
     borderTopLeftRadius: RADIUS.sheet,

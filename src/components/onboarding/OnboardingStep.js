@@ -28,17 +28,23 @@ export function OnboardingStep({ stepIndex }) {
       <AppText color="secondary" align="center">
         {message}
       </AppText>
-      <View
-        accessible
-        role="img"
-        aria-label={`Step ${stepIndex + 1} of ${ONBOARDING_STEPS.length}`}
-        style={styles.dots}
-      >
-        {ONBOARDING_STEPS.map((step, index) => (
-          <View key={step.title} style={[styles.dot, index === stepIndex && styles.currentDot]} />
-        ))}
-      </View>
     </ScrollView>
+  );
+}
+
+export function StepIndicator({ stepIndex }) {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Step ${stepIndex + 1} of ${ONBOARDING_STEPS.length}`}
+      style={styles.dots}
+    >
+      {ONBOARDING_STEPS.map((step, index) => (
+        <View key={step.title} style={[styles.dot, index === stepIndex && styles.currentDot]} />
+      ))}
+    </View>
   );
 }
 
@@ -47,16 +53,15 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
-    paddingBottom: SPACING.md,
   },
   picture: {
     flexGrow: 1,
-    maxHeight: 380,
+    maxHeight: 420,
     justifyContent: 'center',
     marginBottom: SPACING.md,
     overflow: 'hidden',
   },
-  dots: { flexDirection: 'row', justifyContent: 'center', gap: 6, marginTop: SPACING.sm },
+  dots: { flexDirection: 'row', gap: 6 },
   dot: { width: 7, height: 7, borderRadius: RADIUS.round, backgroundColor: colors.switchOff },
   currentDot: { width: 22, backgroundColor: colors.accent },
 }));

@@ -46,21 +46,21 @@ export function OverviewIllustration() {
         icon="add"
         color={TEAL}
         title="1. Add"
-        detail="The organizations you belong to"
+        detail="Your organizations"
         style={styles.leftCard}
       />
       <SampleCard
         icon="gift"
         color={ORANGE}
         title="2. View"
-        detail="Every benefit, in one list"
+        detail="All benefits together"
         style={styles.centerCard}
       />
       <SampleCard
         icon="checkmark"
         color={GREEN}
         title="3. Use"
-        detail="Open the offer with one tap"
+        detail="Any offer in one tap"
         style={styles.rightCard}
       />
     </View>
@@ -94,7 +94,7 @@ export function NearbyIllustration() {
   return (
     <View style={styles.stack}>
       <View style={styles.radar}>
-        {[260, 170, 84].map((diameter) => (
+        {[250, 160, 76].map((diameter) => (
           <View key={diameter} style={[styles.ring, { width: diameter, height: diameter }]} />
         ))}
         <View style={styles.position} />
@@ -131,7 +131,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   captions: { flex: 1 },
   detail: { opacity: 0.8 },
-  radar: { height: 150, alignItems: 'center', justifyContent: 'center' },
+  radar: { height: 128, alignItems: 'center', justifyContent: 'center' },
   ring: {
     position: 'absolute',
     borderRadius: RADIUS.round,

@@ -19,9 +19,9 @@ export const ONBOARDING_STEPS = [
   },
   {
     Illustration: NearbyIllustration,
-    title: 'Find benefits around you',
+    title: 'Find benefits nearby',
     message:
-      'See the closest places that take your benefits. Your location is used only while Nearby is open, and is never stored.',
+      'See the closest places to use them. We check your location only while Nearby is open, and never store it.',
     actionLabel: 'Turn on location',
     serviceName: 'location',
   },

@@ -46,6 +46,6 @@ export function SignInScreen() {
 }
 
 const styles = StyleSheet.create({
-  form: { gap: SPACING.md },
+  form: { gap: SPACING.lg },
   hidden: { display: 'none' },
 });

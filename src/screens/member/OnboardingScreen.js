@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, BackHandler, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { OnboardingStep } from '../../components/onboarding/OnboardingStep';
+import { OnboardingStep, StepIndicator } from '../../components/onboarding/OnboardingStep';
 import { ONBOARDING_STEPS } from '../../components/onboarding/steps';
 import { Button } from '../../components/ui/Button';
 import { useAsyncAction } from '../../components/ui/QueryState';
@@ -52,7 +52,10 @@ export function OnboardingScreen({ navigation }) {
     <View
       style={[styles.screen, { paddingTop: insets.top, paddingBottom: insets.bottom + SPACING.sm }]}
     >
-      <Button variant="text" label="Skip" style={styles.skipButton} onPress={finishOnboarding} />
+      <View style={styles.header}>
+        <StepIndicator stepIndex={stepIndex} />
+        <Button variant="text" label="Skip" onPress={finishOnboarding} />
+      </View>
       <OnboardingStep key={stepIndex} stepIndex={stepIndex} />
       <View style={styles.footer}>
         <Button
@@ -71,7 +74,13 @@ export function OnboardingScreen({ navigation }) {
 
 const useStyles = createThemedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.page },
-  skipButton: { alignSelf: 'flex-end', marginRight: SPACING.sm },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingLeft: SPACING.gutter,
+    paddingRight: SPACING.sm,
+  },
   footer: { gap: SPACING.xs, paddingTop: SPACING.sm, paddingHorizontal: SPACING.gutter },
   declineSlot: { minHeight: MIN_TARGET_SIZE },
 }));
