@@ -1,0 +1,1 @@
+export const resolveFeedback = (client, id) => client.post(`/editor/feedback/${id}/resolution`);
