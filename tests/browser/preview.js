@@ -40,9 +40,18 @@ function exportPreview(outputDirectory) {
   );
 }
 
+/** Prefers the headless shell, which opens a page several times faster than the full browser. */
+async function findChromium() {
+  return (
+    process.env.CHROMIUM_PATH ??
+    (await which('chromium-headless-shell', { nothrow: true })) ??
+    which('chromium')
+  );
+}
+
 /** Resolves with `{browser, url, server, stopPreview}`. */
 exports.startPreview = async function startPreview() {
-  const executablePath = await which(process.env.CHROMIUM_PATH ?? 'chromium');
+  const executablePath = await findChromium();
   const outputDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'perkbell-preview-'));
   const [testServer] = await Promise.all([
     startTestServer({ hasDemoData: true }),
@@ -52,7 +61,7 @@ exports.startPreview = async function startPreview() {
     .createServer(sirv(outputDirectory, { single: true }))
     .listen(0, '127.0.0.1');
   await once(fileServer, 'listening');
-  const browser = await chromium.launch({ executablePath, args: ['--disable-quic'] });
+  const browser = await chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
 
   async function stopPreview() {
     await browser.close();

@@ -96,8 +96,9 @@ export const BenefitRow = memo(function BenefitRow({ benefit, note }) {
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', gap: SPACING.md },
   content: { flex: 1, gap: SPACING.xxs },
-  titleLine: { flexDirection: 'row', gap: SPACING.sm },
-  title: { flex: 1 },
+  // A long value moves to its own line before it squeezes the title.
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.sm },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '66%' },
   progress: { marginTop: 6, marginBottom: SPACING.xxs },
   statusLine: {
     flexDirection: 'row',
