@@ -48,14 +48,3 @@ export function findAmountError(amount, balance) {
   if (amount === 0) return 'zero_amount';
   return amount > balance ? 'above_balance' : null;
 }
-
-/** Returns the uses that were not undone, the latest first. */
-export function listRecordedUses({ state }) {
-  return state.usageEvents
-    .filter(({ isReverted }) => !isReverted)
-    .sort(
-      (first, second) =>
-        second.usageDate.localeCompare(first.usageDate) ||
-        Date.parse(second.usedAt) - Date.parse(first.usedAt),
-    );
-}

@@ -7,6 +7,8 @@ import { findLatestDate } from '../domain/calendarDates';
 import { buildPrivilegeLink } from '../domain/deepLinks';
 import { formatMoney } from '../domain/money';
 
+const UNIT_BY_RENEW_PERIOD = { weekly: 'week', monthly: 'month', yearly: 'year' };
+
 /** The dates that only the member knows, by `renewAnchor`. */
 export const MEMBER_DATES = {
   birth_date: { label: 'Birthday', noun: 'birthday', icon: 'gift-outline' },
@@ -32,7 +34,7 @@ export function describeWeekdays({ validWeekdays }) {
 function describeValidity({ validFrom, validTo }) {
   return validTo
     ? `${formatFullDate(validFrom)} – ${formatFullDate(validTo)}`
-    : `From ${formatFullDate(validFrom)}, no end date`;
+    : `From ${formatFullDate(validFrom)}`;
 }
 
 /** Returns the usable dates of the evaluated period, or null if it has no end. */
@@ -40,7 +42,12 @@ export function describePeriod({ firstUsableDate, periodStart, periodEnd }, toda
   const startDate = findLatestDate(firstUsableDate, periodStart);
   if (periodEnd === null || periodEnd < startDate) return null;
   if (periodEnd === startDate) return formatDate(startDate, today);
-  return `${formatDate(startDate, today)} – ${formatDate(periodEnd, today)}`;
+  const dates = [startDate, periodEnd];
+  // A year on one end only would read as the year of both.
+  const hasYear = dates.some((date) => formatDate(date, today) === formatFullDate(date));
+  return dates
+    .map((date) => (hasYear ? formatFullDate(date) : formatDate(date, today)))
+    .join(' – ');
 }
 
 /** Returns the dates that matter now: the current period, or the start of the next one. */
@@ -82,9 +89,13 @@ function describeWindow({ windowDays, renewAnchor, renewPeriod }) {
   return renewAnchor === 'valid_from' ? `First ${days}` : `First ${days} of your membership`;
 }
 
-function describeUseLimit({ usesPerPeriod, renewPeriod }) {
+function describeUseLimit({ usesPerPeriod, renewPeriod, renewInterval }) {
   const uses = formatCount(usesPerPeriod, 'use');
-  return renewPeriod === 'none' ? uses : `${uses} each period`;
+  if (renewPeriod === 'none') return uses;
+  const unit = UNIT_BY_RENEW_PERIOD[renewPeriod];
+  return renewInterval === 1
+    ? `${uses} a ${unit}`
+    : `${uses} every ${formatCount(renewInterval, unit)}`;
 }
 
 /** Returns `{label, value}` for each fact that the privilege has. */

@@ -1,20 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { isUsable } from '../../domain/benefits';
 import { useStateActions } from '../../queries/stateActions';
 import { formatFullDate } from '../../text/dates';
 import { describeChannels, MEMBER_DATES } from '../../text/privilegeDetail';
 import { RemindMeRow } from '../reminders/RemindMeRow';
 import { ListRow, RowGroup, SwitchRow } from '../ui/ListRow';
 
-export function ActionRows({ benefit, onEditDate, onOpenTerms }) {
+export function ActionRows({ benefit, hasBranches, onEditDate, onOpenTerms }) {
   const navigation = useNavigation();
   const { setFlags } = useStateActions();
-  const { privilege, organization, state, anchorDate, isEligible } = benefit;
+  const { privilege, state, anchorDate, isEligible } = benefit;
   const isTracked = isEligible && benefit.status !== 'expired';
   const memberDate = MEMBER_DATES[privilege.renewAnchor];
-  // Nearby lists only the branches of benefits that can be used today.
-  const isOnMap = isUsable(benefit) && privilege.channels.includes('in_store');
   const showOnMap = () =>
     navigation.popTo('Tabs', { screen: 'Nearby', params: { privilegeId: privilege.id } });
 
@@ -38,7 +35,7 @@ export function ActionRows({ benefit, onEditDate, onOpenTerms }) {
           onPress={onEditDate}
         />
       )}
-      {isOnMap && (
+      {hasBranches && (
         <ListRow
           icon="location-outline"
           title="Show on map"
@@ -49,7 +46,7 @@ export function ActionRows({ benefit, onEditDate, onOpenTerms }) {
       <ListRow
         icon="document-text-outline"
         title="Full terms"
-        subtitle={`The small print from ${organization.name}`}
+        subtitle="Conditions and exclusions"
         onPress={onOpenTerms}
       />
     </RowGroup>

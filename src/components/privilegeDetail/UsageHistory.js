@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { formatMoney } from '../../domain/money';
-import { listRecordedUses } from '../../domain/usageEntry';
+import { listUses } from '../../domain/savings';
 import { formatCount } from '../../text/counts';
 import { formatFullDate } from '../../text/dates';
 import { Button } from '../ui/Button';
@@ -11,8 +11,8 @@ import { SectionHeader } from '../ui/SectionHeader';
 
 const PAGE_SIZE = 5;
 
-function UsageRow({ usageEvent, onUndo }) {
-  const { usageDate, valueAmount, currency } = usageEvent;
+function UsageRow({ use, onUndo }) {
+  const { usageDate, valueAmount, currency } = use.event;
   const dateText = formatFullDate(usageDate);
   return (
     <ListRow
@@ -24,7 +24,7 @@ function UsageRow({ usageEvent, onUndo }) {
           variant="text"
           label="Undo"
           aria-label={`Undo the use on ${dateText}`}
-          onPress={() => onUndo(usageEvent)}
+          onPress={() => onUndo(use)}
         />
       }
     />
@@ -33,16 +33,16 @@ function UsageRow({ usageEvent, onUndo }) {
 
 export function UsageHistory({ benefit, onUndo }) {
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
-  const usageEvents = listRecordedUses(benefit);
-  if (usageEvents.length === 0) return null;
+  const uses = listUses([benefit]);
+  if (uses.length === 0) return null;
   return (
     <>
-      <SectionHeader title="Your history" detail={formatCount(usageEvents.length, 'use')} />
+      <SectionHeader title="Your history" detail={formatCount(uses.length, 'use')} />
       <RowGroup>
-        {usageEvents.slice(0, visibleCount).map((usageEvent) => (
-          <UsageRow key={usageEvent.id} usageEvent={usageEvent} onUndo={onUndo} />
+        {uses.slice(0, visibleCount).map((use) => (
+          <UsageRow key={use.id} use={use} onUndo={onUndo} />
         ))}
-        {usageEvents.length > visibleCount && (
+        {uses.length > visibleCount && (
           <Button
             variant="text"
             label="Show earlier uses"

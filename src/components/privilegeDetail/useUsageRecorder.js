@@ -14,8 +14,8 @@ function describeUse({ privilege, today }, { usageDate, amount }) {
 }
 
 /**
- * Records and undoes uses of `benefit`. `isConfirming` is true for a moment after a use, and
- * `recordUse` ignores calls until then or until `endConfirmation`, so a double tap counts once.
+ * Records uses of `benefit`, each with an Undo toast. `recordUse` ignores calls while
+ * `isConfirming`, which is true for a moment after a use, so that a double tap counts once.
  */
 export function useUsageRecorder(benefit) {
   const { haptics } = useServices();
@@ -50,5 +50,5 @@ export function useUsageRecorder(benefit) {
     });
   }
 
-  return { isConfirming, endConfirmation, recordUse, undoUse };
+  return { isConfirming, endConfirmation, recordUse };
 }

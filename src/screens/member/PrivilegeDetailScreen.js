@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { BranchPreview } from '../../components/organizations/BranchPreview';
 import { ActionRows } from '../../components/privilegeDetail/ActionRows';
 import { FactsCard } from '../../components/privilegeDetail/FactsCard';
 import { MemberDateSheet } from '../../components/privilegeDetail/MemberDateSheet';
@@ -11,14 +12,15 @@ import { ReportSheet } from '../../components/privilegeDetail/ReportSheet';
 import { RulesCard } from '../../components/privilegeDetail/RulesCard';
 import { StatusNotices } from '../../components/privilegeDetail/StatusNotices';
 import { TermsSheet } from '../../components/privilegeDetail/TermsSheet';
+import { UndoUseSheet } from '../../components/privilegeDetail/UndoUseSheet';
 import { UsageHistory } from '../../components/privilegeDetail/UsageHistory';
 import { UsageSheet } from '../../components/privilegeDetail/UsageSheet';
 import { useUsageRecorder } from '../../components/privilegeDetail/useUsageRecorder';
-import { ValidBranches } from '../../components/privilegeDetail/ValidBranches';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { IconButton } from '../../components/ui/IconButton';
 import { QueryState } from '../../components/ui/QueryState';
 import { Screen, ScrollBody } from '../../components/ui/Screen';
+import { SectionHeader } from '../../components/ui/SectionHeader';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { useBenefit } from '../../queries/privileges';
 import { useServices } from '../../services/context';
@@ -27,21 +29,22 @@ import { buildShareMessage } from '../../text/privilegeDetail';
 
 function PrivilegeDetail({ benefit, terms, query }) {
   const { sharing } = useServices();
-  const { isConfirming, endConfirmation, recordUse, undoUse } = useUsageRecorder(benefit);
+  const { isConfirming, endConfirmation, recordUse } = useUsageRecorder(benefit);
   const [sheet, setSheet] = useState(null);
   const { privilege, today } = benefit;
   const isOngoing = benefit.isOffered && benefit.status !== 'expired';
+  const hasBranches = isOngoing && privilege.channels.includes('in_store');
   const closeSheet = () => setSheet(null);
 
-  function openSheet(name, initialDate) {
+  function openSheet(name, params) {
     // A toast would cover the sheet's buttons.
     hideToast();
     endConfirmation();
-    setSheet({ name, initialDate });
+    setSheet({ name, ...params });
   }
 
   function markUsed() {
-    if (privilege.isCredit) openSheet('usage', today);
+    if (privilege.isCredit) openSheet('usage', { initialDate: today });
     else recordUse({ usageDate: today });
   }
 
@@ -74,17 +77,23 @@ function PrivilegeDetail({ benefit, terms, query }) {
         <RulesCard rules={privilege.ruleSummary} />
         <ActionRows
           benefit={benefit}
+          hasBranches={hasBranches}
           onEditDate={() => openSheet('memberDate')}
           onOpenTerms={() => openSheet('terms')}
         />
         <FactsCard benefit={benefit} />
-        <ValidBranches benefit={benefit} />
-        <UsageHistory benefit={benefit} onUndo={undoUse} />
+        {hasBranches && (
+          <>
+            <SectionHeader title="Valid branches" />
+            <BranchPreview orgId={privilege.orgId} privilegeId={privilege.id} />
+          </>
+        )}
+        <UsageHistory benefit={benefit} onUndo={(use) => openSheet('undo', { use })} />
       </ScrollBody>
       {sheet?.name === 'menu' && (
         <PrivilegeMenu
           benefit={benefit}
-          onRecordEarlierUse={(date) => openSheet('usage', date)}
+          onRecordEarlierUse={(initialDate) => openSheet('usage', { initialDate })}
           onReport={() => openSheet('report')}
           onClose={closeSheet}
         />
@@ -98,6 +107,7 @@ function PrivilegeDetail({ benefit, terms, query }) {
         />
       )}
       {sheet?.name === 'memberDate' && <MemberDateSheet benefit={benefit} onClose={closeSheet} />}
+      {sheet?.name === 'undo' && <UndoUseSheet use={sheet.use} onClose={closeSheet} />}
       {sheet?.name === 'report' && <ReportSheet privilege={privilege} onClose={closeSheet} />}
       {sheet?.name === 'terms' && (
         <TermsSheet privilege={privilege} terms={terms} query={query} onClose={closeSheet} />

@@ -78,6 +78,7 @@ describe('Mark as used', () => {
     await renderDetail(scenario);
 
     await pressButton(`Undo the use on ${formatFullDate('2024-01-15')}`);
+    await pressButton('Undo use');
 
     await waitForServerState(scenario.member, { usageEvents: [{ isReverted: true }] });
   });

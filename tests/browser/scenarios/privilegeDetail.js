@@ -93,6 +93,7 @@ module.exports = [
   buildDemoScenario('terms', DINING, pressButtons(/^Full terms/)),
   buildDemoScenario('menu', DINING, pressButtons('More actions')),
   buildDemoScenario('report', DINING, pressButtons('More actions', 'Report as wrong or ended')),
+  buildDemoScenario('undo', DINING, pressButtons(/^Undo the use/)),
   buildDemoScenario('amount', DINING, pressButtons('Mark as used')),
   buildDemoScenario('amount-error', DINING, async (phone) => {
     await phone.pressButton('Mark as used');
