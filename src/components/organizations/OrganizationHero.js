@@ -65,8 +65,8 @@ export function OrganizationHero({ organization, membership, actions }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.lg },
-  titles: { flex: 1, gap: SPACING.xxs },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.lg },
+  titles: { flexShrink: 1, gap: SPACING.xxs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: {
     flexGrow: 1,
