@@ -29,7 +29,7 @@ function upsertUsageEvent(usageEvents, { privilegeId, body, privilege }) {
   ];
 }
 
-function applyStateChange(state, change) {
+export function applyStateChange(state, change) {
   const { usageEvent, offerClickEvent, ...flags } = change.body;
   const usageEvents = usageEvent ? upsertUsageEvent(state.usageEvents, change) : state.usageEvents;
   return { ...state, ...flags, usageEvents };

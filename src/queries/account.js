@@ -67,11 +67,7 @@ function loadAccountQueue({ accountStorage, client, queryClient, persistence }) 
  * Reads the cache and the queue of `session`. Two accounts on one storage would both send the
  * queue, so only ./sharedAccount calls this: a background task uses its `runWithAccount`.
  */
-export async function openAccount(
-  services,
-  sessionStore,
-  session = sessionStore.getState().session,
-) {
+export async function openAccount(services, sessionStore, session) {
   const connectionStore = createStore(() => ({ isConnected: true, isServerReachable: true }));
   const queryClient = createQueryClient(connectionStore);
   const accountStorage = createAccountStorage(services.storage, session.profile.id);

@@ -70,8 +70,9 @@ export function createAccountSync(services, account) {
 
   async function syncIfServerResponds() {
     probeTimer = null;
-    if (!isOnlineInForeground() || !(await probeServer())) return;
-    await syncAccount();
+    if (!isOnlineInForeground()) return;
+    if (await probeServer()) await syncAccount();
+    else scheduleProbe();
     if (probeTimer === null) probeFailureCount = INITIAL_PROBE_FAILURE_COUNT;
   }
 

@@ -26,7 +26,6 @@ export function createAccountStorage(storage, userId) {
     async writeRecord(name, record) {
       if (!isErased) await storage.setItem(keyPrefix + name, JSON.stringify(record));
     },
-    removeRecord: (name) => storage.removeItem(keyPrefix + name),
     listRecordNames,
     removeNamedRecords,
     removeRecords,

@@ -166,9 +166,10 @@ export function createQueryPersistence(
     waitForWrites: () => lastWrite,
     /** Empties the stored cache after the writes in flight. The queries in memory stay. */
     clearCache() {
-      lastWrite = lastWrite.then(() =>
-        removeRecords([...new Set([CATALOG_INDEX_NAME, ...storedEntryByName.keys()])]),
-      );
+      lastWrite = lastWrite.then(() => {
+        storedEntryByName.clear();
+        return accountStorage.removeRecords(CACHE_PREFIX).catch(() => {});
+      });
       return lastWrite;
     },
   };
