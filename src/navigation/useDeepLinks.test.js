@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+
+import { act, screen } from '@testing-library/react-native';
 
 import { renderDetail } from '../../tests/support/privilegeDetail';
 import { pressButton, renderApp, restartApp, typeText } from '../../tests/support/renderApp';

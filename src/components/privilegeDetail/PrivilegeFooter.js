@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { UsedIndicator } from './UsedIndicator';
+import { SPACING } from '../../constants/spacing';
 import { useStateActions } from '../../queries/stateActions';
 import { useOpenPage } from '../offers/useOpenPage';
 import { Button } from '../ui/Button';
@@ -23,9 +25,16 @@ export function PrivilegeFooter({ benefit, isConfirmingUse, onMarkUsed }) {
       <ButtonRow>
         {isMarkedUsed && <UsedIndicator />}
         {isEligible && benefit.isAvailable && !isMarkedUsed && (
-          <Button variant="secondary" icon="checkmark" label="Mark as used" onPress={onMarkUsed} />
+          <Button
+            style={styles.button}
+            variant="secondary"
+            icon="checkmark"
+            label="Mark as used"
+            onPress={onMarkUsed}
+          />
         )}
         <Button
+          style={styles.button}
           variant={membership ? 'primary' : 'secondary'}
           label="Go to offer"
           trailingIcon="open-outline"
@@ -33,6 +42,7 @@ export function PrivilegeFooter({ benefit, isConfirmingUse, onMarkUsed }) {
         />
         {!membership && (
           <Button
+            style={styles.button}
             label="Add organization"
             onPress={() => navigation.navigate('AddOrganization', { orgId: organization.id })}
           />
@@ -42,3 +52,8 @@ export function PrivilegeFooter({ benefit, isConfirmingUse, onMarkUsed }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Keeps two buttons on one line at a width of 320 pt.
+  button: { paddingHorizontal: SPACING.sm },
+});

@@ -47,12 +47,16 @@ export function PrivilegeHero({ benefit }) {
       {(allowance || currentDates) && (
         <View style={styles.line}>
           {allowance && (
-            <AppText variant="small" color="onBrandMuted" style={styles.allowance}>
+            <View accessible style={styles.allowance}>
               <AppText variant="smallStrong" color="onBrand">
                 {allowance.headline}
               </AppText>
-              {allowance.detail && ` ${allowance.detail}`}
-            </AppText>
+              {allowance.detail && (
+                <AppText variant="small" color="onBrandMuted">
+                  {allowance.detail}
+                </AppText>
+              )}
+            </View>
           )}
           {currentDates && (
             <AppText variant="small" color="onBrandMuted" style={styles.dates}>
@@ -75,6 +79,12 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
   },
   organizationTexts: { flexShrink: 1 },
-  allowance: { flexGrow: 1, flexShrink: 1 },
+  allowance: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xs,
+  },
   dates: { flexShrink: 1 },
 });

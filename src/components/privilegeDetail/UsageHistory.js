@@ -5,6 +5,7 @@ import { listUses } from '../../domain/savings';
 import { formatCount } from '../../text/counts';
 import { formatFullDate } from '../../text/dates';
 import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { ListRow, RowGroup } from '../ui/ListRow';
 import { SectionHeader } from '../ui/SectionHeader';
@@ -20,10 +21,9 @@ function UsageRow({ use, onUndo }) {
       title={dateText}
       subtitle={valueAmount ? `Saved ${formatMoney(valueAmount, currency)}` : null}
       trailing={
-        <Button
-          variant="text"
-          label="Undo"
-          aria-label={`Undo the use on ${dateText}`}
+        <IconButton
+          icon="arrow-undo-outline"
+          label={`Undo the use on ${dateText}`}
           onPress={() => onUndo(use)}
         />
       }
