@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useState, useSyncExternalStore } from 'react';
 
 import { useProfile } from './profile';
 import { estimateDistanceKm } from '../domain/geography';
@@ -28,13 +28,6 @@ function mergeReading(previousReading, reading) {
   return isStationary ? previousReading : reading;
 }
 
-function useIsForeground() {
-  const { device } = useServices();
-  const [isForeground, setIsForeground] = useState(true);
-  useEffect(() => device.subscribeToForeground(setIsForeground), [device]);
-  return isForeground;
-}
-
 /**
  * Reads the position once each time that `isActive`, the foreground and the profile's
  * `locationEnabled` all become true, and aborts the read when one becomes false.
@@ -43,9 +36,9 @@ function useIsForeground() {
  * `services_off`, `no_fix`, or a permission status other than `granted`.
  */
 export function useDevicePosition(isActive) {
-  const { location } = useServices();
+  const { device, location } = useServices();
   const { locationEnabled } = useProfile();
-  const isForeground = useIsForeground();
+  const isForeground = useSyncExternalStore(device.subscribeToForeground, device.isForeground);
   const [reading, setReading] = useState(LOCATING_READING);
   const [refreshCount, setRefreshCount] = useState(0);
   const isReadAllowed = isActive && isForeground && locationEnabled;

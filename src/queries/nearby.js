@@ -2,6 +2,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef } from 'react';
 
+import { refetchResources } from './accountSync';
 import { useBenefits } from './benefits';
 import { buildCatalogQuery } from './catalog';
 import { useAccount } from './contexts';
@@ -10,10 +11,10 @@ import { fetchCities, fetchNearbyBranches } from '../api/nearby';
 import { buildEntries, buildUsableEntries, collectNearbyPrivilegeIds } from '../domain/nearby';
 import { useNearbyStore } from '../store/nearbyStore';
 
-export const NEARBY_KEY = ['nearby'];
+const NEARBY_RESOURCE = 'nearby';
 
 /** An edit to a branch changes only the catalog's cursor, so that is compared too. */
-function useInvalidationOnSyncedChange() {
+function useRefetchOnSyncedChange() {
   const account = useAccount();
   const { data } = useBenefits();
   const cursor = useQuery(buildCatalogQuery(account)).data?.cursor;
@@ -23,10 +24,7 @@ function useInvalidationOnSyncedChange() {
     const previous = previousRef.current;
     previousRef.current = { data, cursor };
     if (!previous.data || (previous.data === data && previous.cursor === cursor)) return;
-    const { queryClient } = account;
-    const filters = { queryKey: NEARBY_KEY };
-    // An invalidation alone would reuse a first fetch that began before the change.
-    queryClient.cancelQueries(filters).then(() => queryClient.invalidateQueries(filters));
+    refetchResources(account.queryClient, [NEARBY_RESOURCE]);
   }, [account, data, cursor]);
 }
 
@@ -44,7 +42,7 @@ export function useNearbyBranches({ origin, radiusKm, filterBenefit, isEnabled }
   const position = origin && { lat: origin.lat, lon: origin.lon };
   const scopeKey = [origin?.id, privilegeId ?? radiusKm].join();
   const query = usePagedQuery({
-    queryKey: [...NEARBY_KEY, scopeKey, position],
+    queryKey: [NEARBY_RESOURCE, scopeKey, position],
     fetchPage: (cursor) =>
       fetchNearbyBranches(client, { ...position, radiusKm, privilegeId, cursor }),
     enabled: isEnabled && origin !== null,
@@ -52,7 +50,7 @@ export function useNearbyBranches({ origin, radiusKm, filterBenefit, isEnabled }
     placeholderData: (data, previousQuery) =>
       origin && previousQuery?.queryKey[1] === scopeKey ? data : undefined,
   });
-  useInvalidationOnSyncedChange();
+  useRefetchOnSyncedChange();
 
   const branches = query.items;
   useEffect(() => {

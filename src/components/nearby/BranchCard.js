@@ -3,9 +3,8 @@ import { useRecyclingState } from '@shopify/flash-list';
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { useOpenDirections } from './useOpenDirections';
 import { MIN_TARGET_SIZE, SPACING } from '../../constants/spacing';
-import { useServices } from '../../services/context';
-import { showToast } from '../../store/toastStore';
 import { formatCount } from '../../text/counts';
 import { describeBranchBenefit, formatDistance } from '../../text/nearby';
 import { OrganizationLogo } from '../organizations/OrganizationLogo';
@@ -28,21 +27,22 @@ function PillButton({ label, onPress, ...pillProps }) {
   );
 }
 
-function DirectionsButton({ branch }) {
+function DirectionsButton({ branch, distance }) {
   const styles = useStyles();
-  const { map } = useServices();
-  const openDirections = () =>
-    map
-      .openDirections(branch)
-      .catch(() => showToast({ message: "We couldn't open a maps app.", isError: true }));
+  const openDirections = useOpenDirections();
   return (
     <Touchable
       label={`Directions to ${branch.name}`}
-      onPress={openDirections}
+      onPress={() => openDirections(branch)}
       style={styles.directions}
     >
-      <Icon name="navigate" size={15} color="accent" />
-      <AppText variant="smallStrong" color="accent">
+      <View style={styles.distance}>
+        <Icon name="navigate" size={13} color="accent" />
+        <AppText variant="cardTitle" color="accent" maxFontSizeMultiplier={MAX_DISTANCE_FONT_SCALE}>
+          {distance}
+        </AppText>
+      </View>
+      <AppText variant="caption" color="accent" maxFontSizeMultiplier={MAX_DISTANCE_FONT_SCALE}>
         Directions
       </AppText>
     </Touchable>
@@ -60,24 +60,24 @@ export const BranchCard = memo(function BranchCard({ entry, isSelected, onSelect
 
   return (
     <Card style={[styles.card, isSelected && styles.selectedCard]}>
-      <Touchable
-        label={[name, distance, address, organization.name].join(', ')}
-        aria-selected={isSelected}
-        onPress={() => onSelect(entry)}
-        style={styles.summary}
-      >
-        <OrganizationLogo organization={organization} size={42} />
-        <View style={styles.texts}>
-          <AppText variant="cardTitle">{name}</AppText>
-          <AppText variant="small" color="secondary">
-            {address}
-          </AppText>
-        </View>
-        <AppText variant="cardTitle" color="accent" maxFontSizeMultiplier={MAX_DISTANCE_FONT_SCALE}>
-          {distance}
-        </AppText>
-      </Touchable>
-      <View style={styles.actions}>
+      <View style={styles.header}>
+        <Touchable
+          label={[name, distance, address, organization.name].join(', ')}
+          aria-selected={isSelected}
+          onPress={() => onSelect(entry)}
+          style={styles.summary}
+        >
+          <OrganizationLogo organization={organization} size={42} />
+          <View style={styles.texts}>
+            <AppText variant="cardTitle">{name}</AppText>
+            <AppText variant="small" color="secondary">
+              {address}
+            </AppText>
+          </View>
+        </Touchable>
+        <DirectionsButton branch={entry} distance={distance} />
+      </View>
+      <View style={styles.benefits}>
         {visibleBenefits.map((benefit) => (
           <PillButton
             key={benefit.id}
@@ -93,7 +93,6 @@ export const BranchCard = memo(function BranchCard({ entry, isSelected, onSelect
             onPress={() => setIsExpanded(true)}
           />
         )}
-        <DirectionsButton branch={entry} />
       </View>
     </Card>
   );
@@ -102,25 +101,16 @@ export const BranchCard = memo(function BranchCard({ entry, isSelected, onSelect
 const useStyles = createThemedStyles((colors) => ({
   card: { paddingBottom: SPACING.xs },
   selectedCard: { borderColor: colors.accent, boxShadow: `inset 0 0 0 1px ${colors.accent}` },
-  summary: {
-    minHeight: MIN_TARGET_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-  },
+  header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
+  summary: { flex: 1, minHeight: MIN_TARGET_SIZE, flexDirection: 'row', gap: SPACING.md },
   texts: { flex: 1 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  directions: { minHeight: MIN_TARGET_SIZE, alignItems: 'flex-end' },
+  distance: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  benefits: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   pillButton: {
     minHeight: MIN_TARGET_SIZE,
     maxWidth: '100%',
     justifyContent: 'center',
-    paddingVertical: SPACING.xs,
-  },
-  directions: {
-    minHeight: MIN_TARGET_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
-    marginLeft: 'auto',
+    paddingVertical: 6,
   },
 }));

@@ -1,6 +1,7 @@
-import BottomSheet from '@gorhom/bottom-sheet';
-import { createContext, use } from 'react';
-import { View } from 'react-native';
+import BottomSheet, { useBottomSheet } from '@gorhom/bottom-sheet';
+import { createContext, use, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { RADIUS } from '../../constants/radius';
 import { SHADOWS } from '../../constants/shadows';
@@ -11,16 +12,26 @@ import { Touchable } from '../ui/Touchable';
 
 export const HALF_SNAP_INDEX = 1;
 const FULL_SNAP_INDEX = 2;
-const GRABBER_HIT_SLOP = { top: 24 };
+const SNAP_INDEX_TOLERANCE = 0.01;
 
 /** The library remounts a handle whose component changes, so its props travel in a context. */
 const HandleContext = createContext(null);
 
-function Handle() {
+function Handle({ animatedIndex }) {
   const styles = useStyles();
   const sheetStyles = useSheetStyles();
   const { header, snapIndex, onSnapIndexChange, onHeaderHeightChange } = use(HandleContext);
   const isExpanded = snapIndex === FULL_SNAP_INDEX;
+  const pressInIndexRef = useRef(null);
+  const toggleSheet = () => onSnapIndexChange(isExpanded ? HALF_SNAP_INDEX : FULL_SNAP_INDEX);
+
+  /** The handle moves with the finger, so the end of a drag can also count as a press. */
+  function toggleUnlessDragged() {
+    const pressInIndex = pressInIndexRef.current;
+    pressInIndexRef.current = null;
+    if (pressInIndex === null || pressInIndex === animatedIndex.get()) toggleSheet();
+  }
+
   return (
     <View
       style={styles.handle}
@@ -28,9 +39,11 @@ function Handle() {
     >
       <Touchable
         label={isExpanded ? 'Show map' : 'Expand list'}
-        hitSlop={GRABBER_HIT_SLOP}
-        onPress={() => onSnapIndexChange(isExpanded ? HALF_SNAP_INDEX : FULL_SNAP_INDEX)}
-        style={styles.grabberButton}
+        onPressIn={() => (pressInIndexRef.current = animatedIndex.get())}
+        onPress={toggleUnlessDragged}
+        // VoiceOver would otherwise tap the center, which the header's control covers.
+        onAccessibilityTap={toggleSheet}
+        style={[StyleSheet.absoluteFill, styles.toggleButton]}
       >
         <View style={[sheetStyles.handle, styles.grabber]} />
       </Touchable>
@@ -40,11 +53,26 @@ function Handle() {
 }
 
 /**
+ * Ends the list at the tab bar, so that its last row can be scrolled into view. The size follows
+ * the next snap point up, which spares the list a layout on each frame of a drag.
+ */
+function VisibleArea({ snapPoints, children }) {
+  const styles = useStyles();
+  const { animatedIndex } = useBottomSheet();
+  const coveredStyle = useAnimatedStyle(() => {
+    const index = Math.ceil(animatedIndex.get() - SNAP_INDEX_TOLERANCE);
+    const fullHeight = snapPoints[FULL_SNAP_INDEX];
+    return { paddingBottom: fullHeight - (snapPoints[index] ?? fullHeight) + RADIUS.hero };
+  });
+  return <Animated.View style={[styles.visibleArea, coveredStyle]}>{children}</Animated.View>;
+}
+
+/**
  * The sheet over the map. `header` is part of its handle, so it shows at all three `snapPoints`.
  * Only the handle drags: the library would otherwise lock the list's scroll position below the
  * last snap point, and a marker could not bring its row into view.
  */
-export function BranchSheet({ snapPoints, children, ...handleProps }) {
+export function BranchSheet({ snapPoints, onSettle, children, ...handleProps }) {
   const styles = useStyles();
   const sheetStyles = useSheetStyles();
   return (
@@ -58,9 +86,9 @@ export function BranchSheet({ snapPoints, children, ...handleProps }) {
         enableContentPanningGesture={false}
         handleComponent={Handle}
         backgroundStyle={[sheetStyles.background, styles.background]}
-        onChange={handleProps.onSnapIndexChange}
+        onChange={onSettle}
       >
-        {children}
+        <VisibleArea snapPoints={snapPoints}>{children}</VisibleArea>
       </BottomSheet>
     </HandleContext>
   );
@@ -68,7 +96,8 @@ export function BranchSheet({ snapPoints, children, ...handleProps }) {
 
 const useStyles = createThemedStyles(() => ({
   background: { boxShadow: SHADOWS.floating },
-  handle: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
-  grabberButton: { alignSelf: 'center', paddingHorizontal: SPACING.xxl, paddingVertical: 9 },
+  handle: { paddingTop: SPACING.xl, paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.sm },
+  toggleButton: { alignItems: 'center', paddingTop: SPACING.sm },
+  visibleArea: { flex: 1 },
   grabber: { borderRadius: RADIUS.round },
 }));

@@ -8,6 +8,17 @@ import { QueryState } from '../ui/QueryState';
 import { SearchField, useDebouncedText } from '../ui/SearchField';
 import { Skeleton } from '../ui/Skeleton';
 
+export function CityRow({ city, onSelect }) {
+  return (
+    <ListRow
+      icon="location-outline"
+      title={city.name}
+      subtitle={describeCityRegion(city)}
+      onPress={() => onSelect(city)}
+    />
+  );
+}
+
 function CityResults({ query, searchText, onSelect }) {
   if (!query.data) return <QueryState query={query} skeleton={<Skeleton rowCount={2} />} />;
   if (query.data.length === 0) {
@@ -20,13 +31,7 @@ function CityResults({ query, searchText, onSelect }) {
   return (
     <RowGroup>
       {query.data.map((city) => (
-        <ListRow
-          key={city.id}
-          icon="location-outline"
-          title={city.name}
-          subtitle={describeCityRegion(city)}
-          onPress={() => onSelect(city)}
-        />
+        <CityRow key={city.id} city={city} onSelect={onSelect} />
       ))}
     </RowGroup>
   );

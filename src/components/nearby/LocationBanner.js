@@ -1,6 +1,6 @@
 import { useUpdateProfile } from '../../queries/profile';
 import { useServices } from '../../services/context';
-import { describeError } from '../../text/errors';
+import { describeError, NEEDS_CONNECTION_MESSAGE } from '../../text/errors';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ErrorBanner } from '../ui/ErrorBanner';
@@ -8,7 +8,7 @@ import { ErrorBanner } from '../ui/ErrorBanner';
 const TURN_ON_TITLE = "Turn on location to see what's near you";
 const PRIVACY_MESSAGE = "It's used only while this tab is open, and never stored.";
 
-/** @param status That of `useDevicePosition`, other than `ready`. */
+/** @param status That of `useDevicePosition`, other than `ready`, or `offline`. */
 export function LocationBanner({ status, onRefresh }) {
   const { device, location } = useServices();
   const updateProfile = useUpdateProfile();
@@ -49,6 +49,12 @@ export function LocationBanner({ status, onRefresh }) {
       title: "We couldn't find your location",
       message: 'Turning on Wi-Fi or stepping outside usually helps.',
       action: { label: 'Try again', onPress: onRefresh },
+    },
+    offline: {
+      tone: 'neutral',
+      icon: 'cloud-offline-outline',
+      title: NEEDS_CONNECTION_MESSAGE,
+      message: "Nearby works again as soon as you're back online.",
     },
   }[status];
 

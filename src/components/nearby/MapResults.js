@@ -10,10 +10,9 @@ import { RADIUS } from '../../constants/radius';
 import { SPACING } from '../../constants/spacing';
 import { buildCamera, buildNearestBranchCamera } from '../../domain/mapLayout';
 import { DEFAULT_RADIUS_KM } from '../../domain/nearby';
-import { useContentPadding } from '../ui/Screen';
 
 const HALF_SHEET_RATIO = 0.5;
-const INITIAL_HEADER_HEIGHT = 81;
+const INITIAL_HEADER_HEIGHT = 78;
 const NO_ENTRIES = [];
 
 /** Returns `[camera, moveCamera]`. A move lasts until the search, or `recenterCount`, changes. */
@@ -40,13 +39,14 @@ export function MapResults({
   emptyState,
 }) {
   const insets = useSafeAreaInsets();
-  const contentPadding = useContentPadding();
   const windowSize = useWindowDimensions();
   const listRef = useRef(null);
+  const revealedSelectionRef = useRef(null);
   const entries = query.entries ?? NO_ENTRIES;
   const [size, setSize] = useState(windowSize);
   const [headerHeight, setHeaderHeight] = useState(INITIAL_HEADER_HEIGHT);
   const [snapIndex, setSnapIndex] = useState(HALF_SNAP_INDEX);
+  const [settledIndex, setSettledIndex] = useState(HALF_SNAP_INDEX);
   const [selection, setSelection] = useState(null);
   const nearestEntry = entries[0];
   const [camera, moveCamera] = useCamera({ origin, radiusKm, nearestEntry, recenterCount });
@@ -62,7 +62,11 @@ export function MapResults({
     ],
     [headerHeight, size.height, barBottom],
   );
-  const offscreenHeight = snapPoints.at(-1) - snapPoints[snapIndex];
+
+  function updateSize({ nativeEvent: { layout } }) {
+    // A hidden tab measures zero, and the sheet rejects a snap point that is not positive.
+    if (layout.height > 0) setSize(layout);
+  }
 
   const selectEntry = useCallback(({ id }) => {
     setSelection({ id });
@@ -76,14 +80,25 @@ export function MapResults({
     [selectEntry, moveCamera],
   );
 
-  const scrollToSelection = useEffectEvent(() => {
-    const index = entries.findIndex(({ id }) => id === selection?.id);
+  // The list is resized while the sheet moves, so it scrolls once the sheet has settled.
+  const isSettled = settledIndex === snapIndex;
+  const scrollToEntry = useEffectEvent((id) => {
+    const index = entries.findIndex((entry) => entry.id === id);
     if (index >= 0) listRef.current.scrollToIndex({ index, animated: true });
   });
-  useEffect(() => scrollToSelection(), [selection]);
+  useEffect(() => {
+    if (!isSettled || revealedSelectionRef.current === selection) return;
+    revealedSelectionRef.current = selection;
+    scrollToEntry(selection.id);
+  }, [isSettled, selection]);
+
+  function settleSheet(index) {
+    setSnapIndex(index);
+    setSettledIndex(index);
+  }
 
   return (
-    <View style={styles.container} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+    <View style={styles.container} onLayout={updateSize}>
       <ClusteredMap
         size={size}
         padding={{ top: barBottom, bottom: snapPoints[Math.min(snapIndex, HALF_SNAP_INDEX)] }}
@@ -101,6 +116,7 @@ export function MapResults({
         snapPoints={snapPoints}
         snapIndex={snapIndex}
         onSnapIndexChange={setSnapIndex}
+        onSettle={settleSheet}
         onHeaderHeightChange={setHeaderHeight}
       >
         <BranchList
@@ -111,10 +127,6 @@ export function MapResults({
           selectedId={selection?.id}
           onSelect={selectRow}
           emptyState={emptyState}
-          contentContainerStyle={{
-            ...contentPadding,
-            paddingBottom: contentPadding.paddingBottom + offscreenHeight,
-          }}
         />
       </BranchSheet>
     </View>

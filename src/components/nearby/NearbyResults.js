@@ -42,6 +42,8 @@ export function NearbyResults({
 
   return (
     <Layout
+      // A new filter starts with the sheet half open and no selection.
+      key={filterBenefit?.id}
       query={query}
       origin={origin}
       radiusKm={filterBenefit ? null : radiusKm}

@@ -35,6 +35,7 @@ export function ResultsHeader({ totalCount, radiusKm, onRadiusChange, filterChip
         aria-live="polite"
         variant="header"
         maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+        style={styles.title}
       >
         {totalCount === undefined ? 'Places' : formatCount(totalCount, 'place')}
       </AppText>
@@ -57,7 +58,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
     gap: SPACING.sm,
+    // A press beside the control reaches the sheet's handle, which is behind the header.
+    pointerEvents: 'box-none',
   },
+  title: { pointerEvents: 'none' },
   radiusControl: { minWidth: 180 },
   chip: { alignSelf: 'flex-start', paddingVertical: SPACING.xs },
 });

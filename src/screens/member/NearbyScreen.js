@@ -3,11 +3,12 @@ import { useCallback, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { NoOrganizationsState } from '../../components/benefits/NoOrganizationsState';
-import { CitySearch } from '../../components/nearby/CitySearch';
+import { CityRow, CitySearch } from '../../components/nearby/CitySearch';
 import { LocationBanner } from '../../components/nearby/LocationBanner';
 import { NearbyResults } from '../../components/nearby/NearbyResults';
 import { OriginPicker } from '../../components/nearby/OriginPicker';
 import { PrivilegeFilterChip } from '../../components/nearby/ResultsHeader';
+import { RowGroup } from '../../components/ui/ListRow';
 import { ErrorState, QueryState } from '../../components/ui/QueryState';
 import { Screen, ScrollBody } from '../../components/ui/Screen';
 import { SectionHeader } from '../../components/ui/SectionHeader';
@@ -36,6 +37,7 @@ export function NearbyScreen({ navigation, route }) {
   const { benefit: filterBenefit, query: filterQuery } = useBenefit(privilegeId);
   const [radiusKm, setRadiusKm] = useState(DEFAULT_RADIUS_KM);
   const [city, setCity] = useState(null);
+  const [lastCity, setLastCity] = useState(null);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [recenterCount, setRecenterCount] = useState(0);
 
@@ -56,48 +58,58 @@ export function NearbyScreen({ navigation, route }) {
     closePicker();
     setCity(newCity);
     setRecenterCount(recenterCount + 1);
-    if (!newCity) refreshPosition();
+    if (newCity) setLastCity(newCity);
+    else refreshPosition();
   }
 
-  if (isOffline) {
-    return renderPage(<ErrorState error={CONNECTION_ERROR} onRetry={benefitsQuery.refetch} />);
-  }
-  if (!benefitsQuery.data) return renderPage(<QueryState query={benefitsQuery} />);
-  if (!hasBenefitSource) {
-    return renderPage(
-      privilegeId ? (
-        <QueryState query={filterQuery} />
-      ) : (
-        <NoOrganizationsState title="Add an organization to see what's near you" />
-      ),
-    );
-  }
-  if (!origin) {
-    return renderPage(
-      <>
-        {filterBenefit && <PrivilegeFilterChip benefit={filterBenefit} onRemove={removeFilter} />}
-        <LocationBanner status={status} onRefresh={refreshPosition} />
-        <SectionHeader title="Or choose a city" />
-        <CitySearch onSelect={selectOrigin} />
-      </>,
+  function renderContent() {
+    // The city search stays mounted while offline, so that a timeout does not erase its text.
+    if (hasBenefitSource && !origin) {
+      return renderPage(
+        <>
+          {filterBenefit && <PrivilegeFilterChip benefit={filterBenefit} onRemove={removeFilter} />}
+          <LocationBanner status={isOffline ? 'offline' : status} onRefresh={refreshPosition} />
+          <SectionHeader title="Or choose a city" />
+          <CitySearch onSelect={selectOrigin}>
+            {lastCity && (
+              <RowGroup>
+                <CityRow city={lastCity} onSelect={selectOrigin} />
+              </RowGroup>
+            )}
+          </CitySearch>
+        </>,
+      );
+    }
+    if (isOffline) {
+      return renderPage(<ErrorState error={CONNECTION_ERROR} onRetry={benefitsQuery.refetch} />);
+    }
+    if (!benefitsQuery.data) return renderPage(<QueryState query={benefitsQuery} />);
+    if (privilegeId && !filterBenefit) return renderPage(<QueryState query={filterQuery} />);
+    if (!hasBenefitSource) {
+      return renderPage(
+        <NoOrganizationsState title="Add an organization to see what's near you" />,
+      );
+    }
+    return (
+      <NearbyResults
+        query={query}
+        origin={origin}
+        city={city}
+        radiusKm={radiusKm}
+        filterBenefit={filterBenefit}
+        recenterCount={recenterCount}
+        onRadiusChange={setRadiusKm}
+        onRemoveFilter={removeFilter}
+        onSearch={() => setIsPickerOpen(true)}
+        onLocate={() => selectOrigin(null)}
+      />
     );
   }
 
   return (
     <>
-      <View aria-hidden={isPickerOpen} style={styles.results}>
-        <NearbyResults
-          query={query}
-          origin={origin}
-          city={city}
-          radiusKm={radiusKm}
-          filterBenefit={filterBenefit}
-          recenterCount={recenterCount}
-          onRadiusChange={setRadiusKm}
-          onRemoveFilter={removeFilter}
-          onSearch={() => setIsPickerOpen(true)}
-          onLocate={() => selectOrigin(null)}
-        />
+      <View aria-hidden={isPickerOpen} style={styles.content}>
+        {renderContent()}
       </View>
       {isPickerOpen && (
         <OriginPicker
@@ -111,5 +123,5 @@ export function NearbyScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  results: { flex: 1 },
+  content: { flex: 1 },
 });

@@ -1,4 +1,6 @@
 const login = 'sam@example.com';
+const HANDLE_POINT = { position: { x: 60, y: 10 } };
+const ANIMATION_MILLISECONDS = 1500;
 const LONG_TITLE =
   'Complimentary seasonal tasting menu for two with a paired non-alcoholic flight!!';
 
@@ -32,8 +34,13 @@ async function searchCity(phone, text, expectedText) {
   await phone.waitForText(expectedText);
 }
 
+async function expandSheet({ page }) {
+  await page.getByLabel('Expand list').click(HANDLE_POINT);
+  await page.waitForTimeout(ANIMATION_MILLISECONDS);
+}
+
 async function showOnMap(phone) {
-  await phone.pressButton(/^10% off/);
+  await phone.pressButton('Sports massage');
   await phone.pressButton(/Show on map/);
   await phone.page.getByRole('button', { name: /^Remove filter/ }).waitFor();
 }
@@ -45,18 +52,26 @@ module.exports = [
   buildScenario('map', RESULTS_TEXT),
   buildScenario('map-1km', RESULTS_TEXT, { steps: (phone) => phone.pressTab('1 km') }),
   buildScenario('marker-selected', RESULTS_TEXT, {
-    steps: (phone) => phone.pressButton(/^Map marker: (?!.*more place)/),
+    async steps(phone) {
+      await phone.pressButton(/^Map marker: (?!.*more place)/);
+      await phone.page.waitForTimeout(ANIMATION_MILLISECONDS);
+    },
   }),
   buildScenario('row-selected', RESULTS_TEXT, {
-    steps: (phone) => phone.pressButton(/^Ember Coffee, Waterfront/),
+    async steps(phone) {
+      await expandSheet(phone);
+      await phone.pressButton(/^Juniper Table, /);
+      await phone.page.waitForTimeout(ANIMATION_MILLISECONDS);
+    },
   }),
   buildScenario('sheet-expanded', RESULTS_TEXT, {
-    steps: (phone) => phone.pressButton('Expand list'),
+    steps: expandSheet,
   }),
   buildScenario('sheet-collapsed', RESULTS_TEXT, {
     async steps({ page }) {
-      await page.getByRole('heading', { name: /places$/ }).hover();
+      await page.getByLabel('Expand list').hover(HANDLE_POINT);
       await page.mouse.down();
+      await page.waitForTimeout(ANIMATION_MILLISECONDS);
       await page.mouse.move(60, page.viewportSize().height - 10, { steps: 20 });
       await page.mouse.up();
     },
@@ -99,6 +114,10 @@ module.exports = [
   buildScenario('loading', 'Places', { pendingPath: '/nearby' }),
   buildScenario('error', 'Retry', { failingPath: '/nearby' }),
   buildScenario('offline', RESULTS_TEXT, { steps: (phone) => phone.setConnected(false) }),
+  buildScenario('offline-without-location', BANNER_TEXT, {
+    services: withPermission('denied'),
+    steps: (phone) => phone.setConnected(false),
+  }),
   buildScenario('location-pending', BANNER_TEXT, {
     services: { location: { isFixPending: true } },
   }),
