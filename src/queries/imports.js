@@ -22,6 +22,11 @@ function sendDraft(client, { resource, organization, file, table, answers }, { d
   });
 }
 
+/** Another column mapping can make a question obsolete before it is answered. */
+function selectAnsweredQuestions({ questions = {}, answers = {} }) {
+  return Object.fromEntries(Object.entries(questions).filter(([name]) => name in answers));
+}
+
 /** Resolves with `{draft, report}`. There is no `report` while the draft needs the editor's input. */
 async function previewDraft(client, draft) {
   if (isFileTooLarge(draft.file)) return { draft };
@@ -29,7 +34,8 @@ async function previewDraft(client, draft) {
   try {
     const report = await sendDraft(client, draft, { dryRun: true });
     const { columns, fields, columnMapping, rowCount } = report;
-    return { draft: { ...draft, table: { columns, fields, columnMapping, rowCount } }, report };
+    const table = { columns, fields, columnMapping, rowCount };
+    return { draft: { ...draft, table, questions: selectAnsweredQuestions(draft) }, report };
   } catch (error) {
     const { file, dateOrder } = error.fieldErrors ?? {};
     if (!dateOrder && file?.code !== 'missing_columns') throw error;

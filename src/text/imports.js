@@ -1,8 +1,11 @@
 /** The words of the spreadsheet import. A `report` is an `ImportOutput`. */
 import { formatCount } from './counts';
+import { formatDate } from './dates';
 import { RESOURCE_LABELS } from './editorLabels';
 import { describeError } from './errors';
 import { countChangedRows, MAX_FILE_MEGABYTES } from '../domain/imports';
+
+const LEADING_NUMBER_PAIR = /^0?([1-9]\d?)\D+0?([1-9]\d?)\D/;
 
 export const FILE_TOO_LARGE_MESSAGE = `The file is larger than ${MAX_FILE_MEGABYTES} MB. Split it into smaller files.`;
 
@@ -29,7 +32,7 @@ export function describeFileRefusal({ status, fieldErrors }) {
 /** Without a response, the server may or may not have committed the rows. */
 export function describeImportFailure(error) {
   return error.isConnectionError
-    ? "The connection was lost before the import was confirmed. Try again: rows aren't added twice."
+    ? 'The connection was lost. Try again: no row is added twice.'
     : `The import didn't finish. ${describeFileRefusal(error) ?? describeError(error)}`;
 }
 
@@ -54,10 +57,24 @@ export function describeUnchangedRows({ unchangedCount }) {
   return `${formatCount(unchangedCount, 'row is', 'rows are')} already up to date.`;
 }
 
-/** Returns the `options` of the question that a field error asks, by the name of that field. */
-export const LIST_ANSWERS_BY_FIELD = {
-  dateOrder: () => [
-    { value: 'day_first', label: 'Day first', detail: '31/12 is 31 December' },
-    { value: 'month_first', label: 'Month first', detail: '12/31 is 31 December' },
-  ],
-};
+/** Returns "1 Feb". `formatDate` leaves the year out for the date that it is given as today. */
+function formatDayOfMonth(day, month) {
+  const calendarDate = `2000-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  return formatDate(calendarDate, calendarDate);
+}
+
+/** An `example` that is no date in either order, such as 00/02/2027, gets no readings. */
+function listDateOrders({ example }) {
+  const [, first, second] = LEADING_NUMBER_PAIR.exec(example) ?? [];
+  return [
+    { value: 'day_first', label: 'Day first', detail: first && formatDayOfMonth(first, second) },
+    {
+      value: 'month_first',
+      label: 'Month first',
+      detail: first && formatDayOfMonth(second, first),
+    },
+  ];
+}
+
+/** Each function takes the `params` of that field's error, and returns the possible answers. */
+export const LIST_ANSWERS_BY_FIELD = { dateOrder: listDateOrders };

@@ -115,6 +115,18 @@ test.each([
   expect(await listRows()).toMatchObject([{ validFrom, status: 'draft' }]);
 });
 
+test('the date question goes away when the ambiguous column is left out', async () => {
+  const { chooseFile } = await openImport('privileges');
+  const row = 'Lounge,2027-01-01,01/02/2027,https://a.example/';
+  await chooseFile(buildCsvFile('Title,Valid from,Expires,URL', row));
+
+  await pressButton('Valid to: Expires');
+  await pressOption("Don't import");
+
+  await expectText('Import 1 row');
+  expect(screen.queryByText('Day first')).not.toBeOnTheScreen();
+});
+
 test('a file that is not a table is refused, and another can be chosen', async () => {
   const { chooseFile } = await openImport();
   await chooseFile({ name: 'logo.png', content: [0x89, 0x50, 0x4e, 0x47, 13, 10, 26, 10, 0, 0] });

@@ -33,7 +33,8 @@ async function createSuggestion() {
 }
 
 async function createUnverifiedPrivilege() {
-  const fields = { title: createUniqueName('Lounge'), verificationDate: getDateFromToday(-200) };
+  // The oldest date sorts before the privileges of other tests, which share the list.
+  const fields = { title: createUniqueName('Lounge'), verificationDate: '2001-01-01' };
   return (await createMemberWithPrivileges(fields)).privilege;
 }
 
