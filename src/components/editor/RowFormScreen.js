@@ -10,6 +10,7 @@ import { RowFormContext } from './rowFormContext';
 import { RowFormFooter } from './RowFormFooter';
 import { useRowForm } from './useRowForm';
 import { SPACING } from '../../constants/spacing';
+import { EDITOR_FORMS } from '../../domain/editorForms';
 import { useEditorRow } from '../../queries/editor';
 import { PUBLICATION_STATUSES, RESOURCE_LABELS } from '../../text/editorLabels';
 import { UnsavedInputGuard } from '../forms/UnsavedInput';
@@ -22,6 +23,8 @@ function RowForm({ title, resource, loadedRow, initialValues, extraAction, child
   const rowForm = useRowForm(resource, loadedRow, initialValues);
   const { form, savedRow, isSaved, conflict } = rowForm;
   const { isDirty } = useFormState({ control: form.control });
+  const hasStatusPill =
+    savedRow && (EDITOR_FORMS[resource].hasDrafts || savedRow.status === 'archived');
 
   // An effect, because the guard has to be rendered inactive before the screen can close.
   useEffect(() => {
@@ -32,7 +35,7 @@ function RowForm({ title, resource, loadedRow, initialValues, extraAction, child
     <RowFormContext value={rowForm}>
       <Screen
         title={title}
-        actions={savedRow && <Pill {...PUBLICATION_STATUSES[savedRow.status]} />}
+        actions={hasStatusPill && <Pill {...PUBLICATION_STATUSES[savedRow.status]} />}
         footer={<RowFormFooter />}
       >
         <ScrollBody contentContainerStyle={styles.content}>
