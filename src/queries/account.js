@@ -43,7 +43,7 @@ function createQueryClient(connectionStore) {
   });
 }
 
-function loadAccountQueue({ accountStorage, client, queryClient, persistence }) {
+function loadAccountQueue(device, { accountStorage, client, queryClient, persistence }) {
   const showError = (message) => showToast({ message, isError: true });
   return loadMutationQueue({
     accountStorage,
@@ -53,6 +53,7 @@ function loadAccountQueue({ accountStorage, client, queryClient, persistence }) 
       await persistence.waitForWrites();
     },
     freeStorage: persistence.clearCache,
+    isForeground: device.isForeground,
     onAnswered: () => refetchResources(queryClient, ['states', 'reminders']),
     onRejected({ body, privilege }) {
       // To the member, opening an offer is not a change.
@@ -80,7 +81,7 @@ export async function openAccount(services, sessionStore, session) {
   let isStopped = false;
 
   const [queue] = await Promise.all([
-    loadAccountQueue({ accountStorage, client, queryClient, persistence }),
+    loadAccountQueue(services.device, { accountStorage, client, queryClient, persistence }),
     persistence.restoreQueries(),
   ]);
   const stopPersisting = persistence.startPersisting();

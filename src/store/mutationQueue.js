@@ -14,6 +14,7 @@ function isRejection(error) {
  * @param {object} options
  * @param {(change) => Promise<void>} options.sendChange Must be idempotent.
  * @param {() => Promise<void>} options.freeStorage
+ * @param {() => boolean} options.isForeground A loss is reported only when the member can see it.
  * @param {() => Promise<void>} options.onAnswered Called after a run of answered changes.
  * @param {(change) => void} options.onRejected Called for a change that was rolled back.
  * @param {() => void} options.onWriteFailed The change is then queued in memory only.
@@ -23,13 +24,15 @@ export async function loadMutationQueue({
   accountStorage,
   sendChange,
   freeStorage,
+  isForeground,
   onAnswered,
   onRejected,
   onWriteFailed,
   onUnreadable,
 }) {
   const records = await loadQueueRecords(accountStorage, freeStorage);
-  if (records.newUnreadableCount > 0) onUnreadable(records.newUnreadableCount);
+  const unreadableCount = isForeground() ? await records.countNewUnreadableRecords() : 0;
+  if (unreadableCount > 0) onUnreadable(unreadableCount);
   const store = createStore(() => ({ changes: records.changes }));
   const getChanges = () => store.getState().changes;
   const unstoredChanges = new Set();
@@ -77,7 +80,7 @@ export async function loadMutationQueue({
     const [{ status, reason: error }] = await Promise.allSettled([sendChange(change)]);
     // A stopped queue may have been loaded again, and its records are then no longer its own.
     if (!isStarted) return false;
-    if (status === 'rejected' && !isRejection(error)) {
+    if (status === 'rejected' && !(isRejection(error) && isForeground())) {
       scheduleRetry(error);
       return false;
     }

@@ -22,7 +22,7 @@ async function loadQueue() {
     callbackNames.map((name) => [name, jest.fn(async () => {})]),
   );
   const accountStorage = createAccountStorage(storage, 'ada');
-  const queue = await loadMutationQueue({ accountStorage, ...callbacks });
+  const queue = await loadMutationQueue({ accountStorage, isForeground: () => true, ...callbacks });
   return {
     ...queue,
     ...callbacks,

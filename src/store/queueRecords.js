@@ -40,7 +40,7 @@ export async function loadQueueRecords(accountStorage, freeStorage) {
 
   return {
     changes: results.filter(Boolean),
-    newUnreadableCount: await countNewUnreadableRecords(accountStorage, unreadableNames),
+    countNewUnreadableRecords: () => countNewUnreadableRecords(accountStorage, unreadableNames),
 
     /** Rejects if `change` cannot be stored. It keeps its position when it is written again. */
     async writeChange(change) {

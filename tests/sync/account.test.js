@@ -233,6 +233,19 @@ describe('a background task', () => {
     expect(countRequests('put /states')).toBe(1);
   });
 
+  test('keeps a refused change until the member can be told', async () => {
+    const phone = await startSyncedPhone({ device: { isForeground: false } });
+    await phone.account.client.delete(`/memberships/${membership.id}`);
+    phone.recordUse(privilege, USAGE);
+
+    await runWithAccount(phone.services, (account) => account.syncAccount());
+    expect(phone.getChanges()).toHaveLength(1);
+
+    phone.services.device.setForeground(true);
+    await advanceSeconds(1);
+    expect(useToastStore.getState().toast.message).toMatch(/couldn't be saved/);
+  });
+
   test('does not run while signed out', async () => {
     const phone = await startSyncedPhone();
     await phone.account.signOut();

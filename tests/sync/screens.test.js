@@ -134,7 +134,9 @@ test('a double tap on Mark as used leaves one of two uses', async () => {
 
   expect(await findRow('A free drink')).toHaveTextContent(/1 of 2 left/);
   await pressButton(/^A free drink/);
-  expect(await screen.findByRole('switch', { name: /^Remind me/ })).toBeChecked();
+  const { props } = await screen.findByLabelText('Remind me');
+  // The native switch names its value `on` on Android.
+  expect(props.value ?? props.on).toBe(true);
 });
 
 describe('offline, the open screen rolls over', () => {
