@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+
+import { screen } from '@testing-library/react-native';
 
 import { pressButton, typeText } from './renderApp';
 import { server } from './server';

@@ -19,9 +19,9 @@ export function FormScreen({ title, icon, message, accountForm, submitLabel, chi
           {message && (
             <View style={styles.introduction}>
               <IconTile icon={icon} size={48} />
-              <AppText color="secondary" style={styles.message}>
-                {message}
-              </AppText>
+              <View style={styles.message}>
+                <AppText color="secondary">{message}</AppText>
+              </View>
             </View>
           )}
           {children}

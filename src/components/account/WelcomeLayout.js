@@ -12,7 +12,7 @@ import { Icon } from '../ui/Icon';
 import { createThemedStyles } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
-const MAX_HEADLINE_FONT_SCALE = 1.2;
+const MAX_HERO_FONT_SCALE = 1.2;
 const MAX_COMPACT_WINDOW_HEIGHT = 700;
 /** The height of what follows the last input, down to the submit button's lower edge. */
 const KEYBOARD_CLEARANCE = 160;
@@ -40,7 +40,7 @@ export function WelcomeLayout({ headline, tagline, children }) {
             <AppText
               variant="screenTitle"
               color="onBrand"
-              maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}
             >
               Perkbell
             </AppText>
@@ -49,12 +49,16 @@ export function WelcomeLayout({ headline, tagline, children }) {
             role="heading"
             variant={isCompact ? 'cardTitle' : 'display'}
             color="onBrand"
-            maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}
           >
             {headline}
           </AppText>
           {!isCompact && (
-            <AppText color="onBrandMuted" style={styles.tagline}>
+            <AppText
+              color="onBrandMuted"
+              maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}
+              style={styles.tagline}
+            >
               {tagline}
             </AppText>
           )}
@@ -72,11 +76,9 @@ export function PromptLink({ prompt, label, onPress }) {
   const styles = useStyles();
   return (
     <Touchable label={`${prompt} ${label}`} onPress={onPress} style={styles.link}>
-      <AppText color="secondary" align="center">
-        {prompt}{' '}
-        <AppText variant="bodyStrong" color="accent">
-          {label}
-        </AppText>
+      <AppText color="secondary">{prompt}</AppText>
+      <AppText variant="bodyStrong" color="accent">
+        {label}
       </AppText>
     </Touchable>
   );
@@ -108,5 +110,12 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.page,
   },
-  link: { minHeight: MIN_TARGET_SIZE, justifyContent: 'center' },
+  link: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'center',
+    columnGap: SPACING.xs,
+  },
 }));

@@ -21,7 +21,7 @@ export const ONBOARDING_STEPS = [
     Illustration: NearbyIllustration,
     title: 'Find benefits nearby',
     message:
-      'See the closest places to use them. We check your location only while Nearby is open, and never store it.',
+      'See where to use them. Your location is used only while Nearby is open, and never stored.',
     actionLabel: 'Turn on location',
     serviceName: 'location',
   },

@@ -18,7 +18,7 @@ export function SignOutButton() {
         label="Sign out"
         onPress={waitingCount > 0 ? () => setIsConfirming(true) : signOut}
       />
-      {isConfirming && (
+      {isConfirming && waitingCount > 0 && (
         <ConfirmSheet
           leading={<IconTile icon="cloud-offline-outline" tone="warning" size={46} />}
           title="Sign out now?"

@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
 import { randomInt } from 'node:crypto';
+
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes';
 import {

@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { FormScreen } from '../../components/account/FormScreen';
 import { useAccountForm } from '../../components/account/useAccountForm';
 import { buildFieldRules, getFieldLimits } from '../../components/forms/fieldRules';
@@ -15,14 +17,14 @@ export function AccountScreen({ navigation }) {
   const today = useToday();
   const { displayName, birthDate, email, phone } = useProfile();
   const { mutateAsync: saveProfile } = useSaveProfile();
-  const accountForm = useAccountForm(
-    { displayName: displayName ?? '', birthDate },
-    async (values) => {
-      await saveProfile(values);
-      showToast({ message: 'Your details are saved.' });
-      if (navigation.isFocused()) navigation.goBack();
-    },
-  );
+  const [initialValues] = useState({ displayName: displayName ?? '', birthDate });
+  const accountForm = useAccountForm(initialValues, async (values) => {
+    // An untouched field is left out, so that it cannot undo a change from another phone.
+    const changes = Object.entries(values).filter(([name, value]) => value !== initialValues[name]);
+    await saveProfile(Object.fromEntries(changes));
+    showToast({ message: 'Your details are saved.' });
+    if (navigation.isFocused()) navigation.goBack();
+  });
   const { form, isSubmitting } = accountForm;
 
   return (

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { randomInt } from 'node:crypto';
+
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { findSignInButton, readLatestCode, removeGateways } from '../../../tests/support/accounts';
 import { pickValue, pressButton, renderApp, typeText } from '../../../tests/support/renderApp';
@@ -20,10 +21,16 @@ async function openAccount(profileFields) {
   return context;
 }
 
-const findSwitch = (name, state) => screen.findByRole('switch', { name, ...state });
+/** Testing Library gives Android's native switch no role or state, and its value prop is `on`. */
+function waitForSwitchValue(label, expectedValue) {
+  return waitFor(() => {
+    const { value, on } = screen.getByLabelText(label).props;
+    expect(value ?? on).toBe(expectedValue);
+  });
+}
 
-async function setSwitch(name, value) {
-  fireEvent(await findSwitch(name), 'valueChange', value);
+async function setSwitch(label, value) {
+  fireEvent(await screen.findByLabelText(label), 'valueChange', value);
 }
 
 function waitForServerProfile(member, expectedFields) {
@@ -48,24 +55,24 @@ describe('location switch', () => {
     );
 
     await setSwitch('Location', false);
-    await findSwitch('Location', { checked: false });
+    await waitForSwitchValue('Location', false);
     rejectRequest(new Error('Network Error'));
 
     expect(await screen.findByText("Your change wasn't saved. Needs connection")).toBeOnTheScreen();
-    expect(await findSwitch('Location', { checked: true })).toBeOnTheScreen();
+    await waitForSwitchValue('Location', true);
   });
 });
 
 describe('email reminders', () => {
   test('an unconfirmed email needs its code before they are on', async () => {
     const { member } = await openSettings();
-    await findSwitch('Email reminders', { checked: false });
+    await waitForSwitchValue('Email reminders', false);
 
     await setSwitch('Email reminders', true);
     await screen.findByText('Confirm your email');
     await typeText('Code', await readLatestCode('mail', member.profile.email));
 
-    expect(await findSwitch('Email reminders', { checked: true })).toBeOnTheScreen();
+    await waitForSwitchValue('Email reminders', true);
     await waitForServerProfile(member, { emailRemindersEnabled: true });
   });
 
@@ -79,7 +86,7 @@ describe('email reminders', () => {
 
   test('the switch disappears when the server has no mail gateway', async () => {
     const { network, device } = await openSettings();
-    await findSwitch('Email reminders');
+    await screen.findByText('Email reminders');
 
     removeGateways(network);
     device.setForeground(true);
@@ -97,6 +104,16 @@ describe('account', () => {
     await pressButton('Save');
 
     expect(await screen.findByRole('button', { name: /^Account, Ada,/ })).toBeOnTheScreen();
+    await waitForServerProfile(member, { displayName: 'Ada', birthDate: '1990-03-31' });
+  });
+
+  test('saving the name keeps a birthday that another phone has set', async () => {
+    const { member } = await openAccount();
+    await member.client.patch('/me', { birthDate: '1990-03-31' });
+
+    await typeText('Name', 'Ada');
+    await pressButton('Save');
+
     await waitForServerProfile(member, { displayName: 'Ada', birthDate: '1990-03-31' });
   });
 

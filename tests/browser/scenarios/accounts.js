@@ -106,6 +106,22 @@ module.exports = [
       await phone.waitForText("wasn't saved");
     },
   },
+  {
+    name: 'settings-sign-out',
+    async login(server) {
+      const member = await server.createMember();
+      const organization = await server.createOrganization({ name: 'Juniper Credit Union' });
+      await server.createPrivilege(organization, { title: 'Free coin counting' });
+      await server.addMembership(member, organization);
+      return member;
+    },
+    async run(phone) {
+      await phone.pressButton(/^Free coin counting/);
+      await phone.setConnected(false);
+      await phone.pressControl('switch', 'Remind me');
+      await pressButtons('Back', 'Settings', 'Sign out')(phone);
+    },
+  },
   { name: 'settings-delete', login, run: pressButtons('Settings', 'Delete my data') },
   { name: 'settings-account', login, run: pressButtons('Settings', /^Account,/) },
   {
