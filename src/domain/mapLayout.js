@@ -5,7 +5,7 @@ import { RADII_KM } from './nearby';
 export const MAX_MARKER_COUNT = 80;
 
 /** Branches that are fewer points apart than this share a marker. */
-const CLUSTER_DISTANCE_POINTS = 36;
+const CLUSTER_DISTANCE_POINTS = 42;
 const BRANCH_CAMERA_RADIUS_KM = 0.5;
 const NEAREST_BRANCH_MARGIN_RATIO = 1.4;
 

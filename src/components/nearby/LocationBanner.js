@@ -1,4 +1,4 @@
-import { useUpdateProfile } from '../../queries/profile';
+import { useSaveProfile } from '../../queries/profile';
 import { useServices } from '../../services/context';
 import { describeError, NEEDS_CONNECTION_MESSAGE } from '../../text/errors';
 import { Banner } from '../ui/Banner';
@@ -11,7 +11,7 @@ const PRIVACY_MESSAGE = "It's used only while this tab is open, and never stored
 /** @param status That of `useDevicePosition`, other than `ready`, or `offline`. */
 export function LocationBanner({ status, onRefresh }) {
   const { device, location } = useServices();
-  const updateProfile = useUpdateProfile();
+  const saveProfile = useSaveProfile();
 
   async function requestPermission() {
     await location.requestPermission();
@@ -36,8 +36,8 @@ export function LocationBanner({ status, onRefresh }) {
       message: PRIVACY_MESSAGE,
       action: {
         label: 'Turn on location',
-        isLoading: updateProfile.isPending,
-        onPress: () => updateProfile.mutate({ locationEnabled: true }),
+        isLoading: saveProfile.isPending,
+        onPress: () => saveProfile.mutate({ locationEnabled: true }),
       },
     },
     services_off: {
@@ -63,7 +63,7 @@ export function LocationBanner({ status, onRefresh }) {
       <Banner icon="navigate-circle" {...bannerProps}>
         {action && <Button isCompact {...action} />}
       </Banner>
-      <ErrorBanner message={updateProfile.error && describeError(updateProfile.error)} />
+      <ErrorBanner message={saveProfile.error && describeError(saveProfile.error)} />
     </>
   );
 }
