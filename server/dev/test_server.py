@@ -39,7 +39,7 @@ def run_server(is_demo: bool) -> None:
         app = create_app(settings, create_fake_gateways())
         app.extensions["celery"].conf.task_always_eager = True
         app.register_blueprint(control.blueprint)
-        CORS(app)
+        CORS(app, expose_headers=["Retry-After"])
         logging.disable(logging.WARNING)
         with app.app_context():
             upgrade()

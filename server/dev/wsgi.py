@@ -14,4 +14,4 @@ logging.getLogger("perkbell").setLevel(logging.INFO)
 app = create_app(load_development_settings(), create_fake_gateways())
 celery_app = app.extensions["celery"]
 # The browser preview is served from another port. Phones need no CORS.
-CORS(app, origins=[r"http://(localhost|127\.0\.0\.1):\d+$"])
+CORS(app, origins=[r"http://(localhost|127\.0\.0\.1):\d+$"], expose_headers=["Retry-After"])

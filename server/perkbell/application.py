@@ -22,7 +22,6 @@ from perkbell.tasks.celery_app import create_celery_app
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 
-
 logger = logging.getLogger(__name__)
 
 
@@ -44,7 +43,9 @@ class Application(APIFlask):
 
 
 def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
-    app = Application("perkbell", title="Perkbell API", version="1.0.0", enable_openapi=False)
+    app = Application(
+        "perkbell", title="Perkbell API", version="1.0.0", enable_openapi=False, static_folder=None
+    )
     app.config.update(build_flask_config(settings))
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
         app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=settings.trusted_proxy_count

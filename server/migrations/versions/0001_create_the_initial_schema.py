@@ -13,6 +13,15 @@ CREATE FUNCTION fold_search_text(parts text[]) RETURNS text
 LANGUAGE sql IMMUTABLE PARALLEL SAFE
 RETURN lower(unaccent('unaccent'::regdictionary, array_to_string(parts, ' ')))
 """
+# RFC 9562, version 7: Unix milliseconds, the version digit, then the rest of a random UUID.
+CREATE_GENERATE_UUID_V7 = """
+CREATE FUNCTION generate_uuid_v7() RETURNS uuid
+LANGUAGE sql VOLATILE PARALLEL SAFE
+RETURN (
+    lpad(to_hex((date_part('epoch', clock_timestamp()) * 1000)::bigint), 12, '0')
+    || '7' || substr(gen_random_uuid()::text, 16)
+)::uuid
+"""
 ENUM_NAMES = [
     "category",
     "codepurpose",
@@ -32,6 +41,7 @@ def upgrade() -> None:
     op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
     op.execute("CREATE EXTENSION IF NOT EXISTS unaccent")
     op.execute(CREATE_FOLD_SEARCH_TEXT)
+    op.execute(CREATE_GENERATE_UUID_V7)
     op.create_table(
         "deletion_requests",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -434,7 +444,7 @@ def upgrade() -> None:
     op.create_index(op.f("ix_feedback_user_id"), "feedback", ["user_id"], unique=False)
     op.create_table(
         "reminders",
-        sa.Column("id", sa.Uuid(), server_default=sa.text("gen_random_uuid()"), nullable=False),
+        sa.Column("id", sa.Uuid(), server_default=sa.text("generate_uuid_v7()"), nullable=False),
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column("privilege_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -459,15 +469,13 @@ def upgrade() -> None:
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reminders")),
         sa.UniqueConstraint(
-            "user_id",
-            "due_date",
             "privilege_id",
-            name=op.f("uq_reminders_user_id_due_date_privilege_id"),
+            "due_date",
+            "user_id",
+            name=op.f("uq_reminders_privilege_id_due_date_user_id"),
         ),
     )
-    op.create_index(
-        op.f("ix_reminders_privilege_id_due_date"), "reminders", ["privilege_id", "due_date"]
-    )
+    op.create_index(op.f("ix_reminders_user_id_due_date"), "reminders", ["user_id", "due_date"])
     op.create_index(
         op.f("ix_reminders_fire_at"),
         "reminders",
@@ -601,4 +609,5 @@ def downgrade() -> None:
     op.drop_table("deletion_requests")
     for enum_name in ENUM_NAMES:
         sa.Enum(name=enum_name).drop(op.get_bind())
+    op.execute("DROP FUNCTION generate_uuid_v7")
     op.execute("DROP FUNCTION fold_search_text")

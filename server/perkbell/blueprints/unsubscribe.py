@@ -7,7 +7,7 @@ from flask import Response, render_template
 
 from perkbell.models import Profile
 from perkbell.schemas.reminders import UnsubscribeQuery
-from perkbell.services.reminders import emails
+from perkbell.services.reminders import unsubscription
 
 blueprint = APIBlueprint("unsubscribe", __name__, url_prefix="/unsubscribe")
 
@@ -27,14 +27,14 @@ def render_page(profile: Profile | None) -> Response:
 @blueprint.doc(responses=PAGE_RESPONSES)
 def show_confirmation(query: UnsubscribeQuery) -> Response:
     """Changes nothing, because mail scanners open every link."""
-    return render_page(emails.find_token_profile(query.token))
+    return render_page(unsubscription.find_token_profile(query.token))
 
 
 @blueprint.post("")
 @blueprint.input(UnsubscribeQuery, location="query", arg_name="query")
 @blueprint.doc(responses=PAGE_RESPONSES)
 def unsubscribe_member(query: UnsubscribeQuery) -> Response:
-    profile = emails.find_token_profile(query.token)
+    profile = unsubscription.find_token_profile(query.token)
     if profile:
-        emails.disable_email_reminders(profile)
+        unsubscription.disable_email_reminders(profile)
     return render_page(profile)

@@ -18,6 +18,8 @@ class MailMessage:
     subject: str
     body: str
     headers: dict[str, str] = field(default_factory=dict)
+    message_id: str | None = None
+    """None lets the gateway generate one."""
 
 
 class MailGateway(Protocol):

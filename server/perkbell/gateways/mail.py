@@ -2,6 +2,7 @@
 
 import smtplib
 import ssl
+from contextlib import closing, suppress
 from email import message_from_bytes, policy
 
 from email_validator import validate_email
@@ -29,6 +30,12 @@ class VerifiedConnection(Connection):
             raise
         return host
 
+    def __exit__(self, *_exception: object) -> None:
+        """Do not wait for the reply to QUIT: it cannot change whether a message was accepted."""
+        if self.host:
+            with closing(self.host), suppress(OSError):
+                self.host.putcmd("quit")
+
 
 class LongLineMessage(Message):
     """Flask-Mail encodes a header of over 78 characters, which breaks a List-Unsubscribe URL."""
@@ -47,6 +54,7 @@ class SmtpMailGateway:
             body=message.body,
             extra_headers=message.headers,
         )
+        email.msgId = message.message_id or email.msgId
         try:
             with VerifiedConnection(current_app.extensions["mail"]) as connection:
                 connection.send(email)

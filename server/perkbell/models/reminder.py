@@ -13,12 +13,14 @@ from perkbell.models.base import Base, UserReference
 class Reminder(Base):
     __tablename__ = "reminders"
     __table_args__ = (
-        UniqueConstraint("user_id", "due_date", "privilege_id"),
-        Index(None, "privilege_id", "due_date"),
+        # The daily job writes one organization at a time, so it touches few pages of this index.
+        UniqueConstraint("privilege_id", "due_date", "user_id"),
+        Index(None, "user_id", "due_date"),
         Index(None, "fire_at", postgresql_where=text("status IN ('scheduled', 'failed')")),
     )
 
-    id: Mapped[uuid.UUID] = mapped_column(primary_key=True, server_default=func.gen_random_uuid())
+    id: Mapped[uuid.UUID] = mapped_column(primary_key=True, server_default=func.generate_uuid_v7())
+    """Ordered by time, so that inserts append to the index."""
     user_id: Mapped[UserReference]
     privilege_id: Mapped[uuid.UUID] = mapped_column(ForeignKey("privileges.id"))
     kind: Mapped[ReminderKind]

@@ -17,13 +17,12 @@ MAX_CITY_COUNT = 10
 MAX_CACHED_SEARCH_COUNT = 256
 IMPORT_ROOT = Path(__file__).parent.parent.parent
 
-# SQLite takes `name` from the row that has the minimum: a primary name, else the shortest.
+# An alternate name finds a city but is never shown: GeoNames does not give its language here.
 SELECT_CITIES = """
 SELECT id, name, region, country, lat, lon
 FROM (
-    SELECT city_id, name, population, min(is_alternate * length(search_key))
-    FROM names WHERE {condition}
-    GROUP BY city_id ORDER BY population DESC, city_id LIMIT :limit
+    SELECT DISTINCT city_id, population FROM names WHERE {condition}
+    ORDER BY population DESC, city_id LIMIT :limit
 ) JOIN cities ON id = city_id
 ORDER BY population DESC, id
 """

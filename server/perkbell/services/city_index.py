@@ -19,9 +19,11 @@ REGIONS_PATH = Path(__file__).parent.parent / "data" / "regions.tsv"
 LAST_LATIN_CHARACTER = "\u02ff"
 
 CREATE_TABLES = """
-CREATE TABLE cities (id INTEGER PRIMARY KEY, region TEXT, country TEXT, lat REAL, lon REAL);
+CREATE TABLE cities (
+    id INTEGER PRIMARY KEY, name TEXT, region TEXT, country TEXT, lat REAL, lon REAL
+);
 CREATE TABLE names (
-    is_alternate INTEGER, search_key TEXT, city_id INTEGER, name TEXT, population INTEGER,
+    is_alternate INTEGER, search_key TEXT, city_id INTEGER, population INTEGER,
     PRIMARY KEY (is_alternate, search_key, city_id)
 ) WITHOUT ROWID;
 """
@@ -47,19 +49,17 @@ def read_region_names() -> dict[str, str]:
     return dict(line.split("\t") for line in lines if not line.startswith("#"))
 
 
-def list_name_rows(city: City) -> list[tuple[bool, str, int, str, int]]:
+def list_name_rows(city: City) -> list[tuple[bool, str, int, int]]:
     # An ASCII name in a single case is an airport code or an automatic transliteration.
     alternate_names = [
         name
         for name in city["alternatenames"]
         if not (name.isascii() and (name.isupper() or name.islower()))
     ]
-    # The last name with a key wins: the primary one, else the one that has its accents.
-    names = [*sorted(alternate_names, key=str.isascii, reverse=True), city["name"]]
-    name_by_key = {build_search_key(name): name for name in names}
+    primary_key = build_search_key(city["name"])
     return [
-        (name != city["name"], key, city["geonameid"], name, city["population"])
-        for key, name in name_by_key.items()
+        (key != primary_key, key, city["geonameid"], city["population"])
+        for key in {primary_key, *map(build_search_key, alternate_names)}
     ]
 
 
@@ -71,11 +71,12 @@ def build_city_index() -> bytes:
         for city in geonames.get_cities().values():
             region = region_names.get(f"{city['countrycode']}.{city['admin1code']}")
             country = countries[city["countrycode"]]["name"].strip()
+            position = city["latitude"], city["longitude"]
             connection.execute(
-                "INSERT INTO cities VALUES (?, ?, ?, ?, ?)",
-                (city["geonameid"], region, country, city["latitude"], city["longitude"]),
+                "INSERT INTO cities VALUES (?, ?, ?, ?, ?, ?)",
+                (city["geonameid"], city["name"], region, country, *position),
             )
-            connection.executemany("INSERT INTO names VALUES (?, ?, ?, ?, ?)", list_name_rows(city))
+            connection.executemany("INSERT INTO names VALUES (?, ?, ?, ?)", list_name_rows(city))
         connection.commit()
         return connection.serialize()
 

@@ -6,7 +6,6 @@ from pathlib import Path
 from typing import IO, cast
 
 from flask import current_app
-from gevent import get_hub
 from PIL import Image, ImageOps
 
 from perkbell.domain.color import (
@@ -17,11 +16,15 @@ from perkbell.domain.color import (
 )
 from perkbell.errors import InvalidFieldError
 from perkbell.schemas.logos import MAX_LOGO_BYTES, MAX_LOGO_PIXEL_COUNT, LogoOutput
+from perkbell.threads import run_in_thread
 
 LOGO_SIDE_PIXELS = 256
 ACCEPTED_FORMATS = ("PNG", "JPEG", "WEBP", "GIF", "AVIF")
 PALETTE_SIZE = 8
 MAX_NEAR_WHITE_CONTRAST = 1.15
+
+# Pillow would otherwise import its format plugins inside `run_in_thread`.
+Image.init()
 
 
 def get_logo_directory() -> Path:
@@ -54,18 +57,17 @@ def render_square(image: Image.Image) -> Image.Image:
     return ImageOps.pad(opaque_image, square_size, color=corner_color)
 
 
-def decode_logo(content: bytes) -> Image.Image | InvalidFieldError:
-    """Return the error instead of raising it, which gevent's thread pool would log."""
+def decode_logo(content: bytes) -> Image.Image:
     try:
         with Image.open(BytesIO(content), formats=ACCEPTED_FORMATS) as image:
             if image.width * image.height > MAX_LOGO_PIXEL_COUNT:
-                return build_pixel_limit_error()
+                raise build_pixel_limit_error()
             return render_square(image)
-    except Image.DecompressionBombError:
-        return build_pixel_limit_error()
-    except (OSError, SyntaxError, ValueError):
+    except Image.DecompressionBombError as error:
+        raise build_pixel_limit_error() from error
+    except (OSError, SyntaxError, ValueError) as error:
         message = f"file is not an image in one of these formats: {', '.join(ACCEPTED_FORMATS)}."
-        return InvalidFieldError("file", "not_an_image", message)
+        raise InvalidFieldError("file", "not_an_image", message) from error
 
 
 def find_dominant_color(logo: Image.Image) -> RgbColor:
@@ -83,10 +85,7 @@ def store_logo(stream: IO[bytes]) -> LogoOutput:
     content = stream.read(MAX_LOGO_BYTES + 1)
     if len(content) > MAX_LOGO_BYTES:
         raise build_size_limit_error()
-    # Decoding 25 megapixels on the event loop would block the worker's other requests.
-    logo = get_hub().threadpool.apply(decode_logo, (content,))
-    if isinstance(logo, InvalidFieldError):
-        raise logo
+    logo = run_in_thread(lambda: decode_logo(content))
 
     file_name = f"{secrets.token_hex(16)}.png"
     logo_directory = get_logo_directory()

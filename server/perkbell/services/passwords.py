@@ -1,12 +1,12 @@
 """Password hashing that does not block the other requests of a gevent worker."""
 
-from gevent import get_hub
 from werkzeug.security import check_password_hash, generate_password_hash
+
+from perkbell.threads import run_in_thread
 
 
 def hash_password(password: str) -> str:
-    password_hash: str = get_hub().threadpool.apply(generate_password_hash, (password,))
-    return password_hash
+    return run_in_thread(lambda: generate_password_hash(password))
 
 
 def verify_password(password_hash: str | None, password: str) -> bool:
@@ -14,5 +14,4 @@ def verify_password(password_hash: str | None, password: str) -> bool:
         # Spend the same time, so that latency does not reveal whether an account exists.
         hash_password(password)
         return False
-    is_valid: bool = get_hub().threadpool.apply(check_password_hash, (password_hash, password))
-    return is_valid
+    return run_in_thread(lambda: check_password_hash(password_hash, password))

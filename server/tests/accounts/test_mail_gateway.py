@@ -2,6 +2,7 @@ import socket
 import ssl
 import subprocess
 from contextlib import ExitStack
+from dataclasses import replace
 from email import message_from_bytes, policy
 from traceback import format_exception
 
@@ -89,6 +90,28 @@ def test_international_domain_is_encoded_without_loss(start_smtp_server):
     SmtpMailGateway().send(MailMessage("ada@straße.example.com", "Hi", "Hi"))
 
     assert envelopes[0].rcpt_tos == ["ada@xn--strae-oqa.example.com"]
+
+
+def test_given_message_id_is_the_only_one(start_smtp_server):
+    envelopes = start_smtp_server()
+
+    SmtpMailGateway().send(replace(MESSAGE, message_id="<1@perkbell.example>"))
+
+    email = message_from_bytes(envelopes[0].content)
+    assert email.get_all("Message-ID") == ["<1@perkbell.example>"]
+
+
+def test_connection_lost_after_acceptance_is_not_a_failure(start_smtp_server, monkeypatch):
+    async def abort_connection(_handler, server, _session, _envelope):
+        server.transport.abort()
+        return "221 Bye"
+
+    monkeypatch.setattr(RecordingHandler, "handle_QUIT", abort_connection, raising=False)
+    envelopes = start_smtp_server()
+
+    SmtpMailGateway().send(MESSAGE)
+
+    assert len(envelopes) == 1
 
 
 def test_refusal_raises_an_error_without_the_recipient(start_smtp_server):

@@ -14,7 +14,7 @@ from tests.support.clients import create_signed_in_client
 from tests.support.database import list_rows
 
 PUBLIC_RULE_PATTERN = re.compile(
-    r"/auth/(?!logout$).+|/healthz|/logos/<file_name>|/unsubscribe(/.+)?|/static/<path:filename>"
+    r"/auth/(?!logout$).+|/healthz|/logos/<file_name>|/unsubscribe(/.+)?"
 )
 CODE = "123456"
 

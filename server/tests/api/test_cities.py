@@ -30,18 +30,22 @@ def test_city_has_its_position(client):
 @pytest.mark.parametrize(
     ("query_text", "expected_name"),
     [
-        ("munchen", "München"),
-        ("MÜNCHEN", "München"),
         ("munich", "Munich"),
         ("sao pau", "São Paulo"),
         ("lodz", "Łódź"),
         ("İSTANBUL", "Istanbul"),
         ("st louis", "St. Louis"),
-        ("wien", "Wien"),
-        ("Москва", "Москва"),
     ],
 )
 def test_search_ignores_case_accents_and_punctuation(client, query_text, expected_name):
+    assert search_cities(client, query_text)[0]["name"] == expected_name
+
+
+@pytest.mark.parametrize(
+    ("query_text", "expected_name"),
+    [("roma", "Rome"), ("munchen", "Munich"), ("MÜNCHEN", "Munich"), ("Москва", "Moscow")],
+)
+def test_name_in_another_language_lists_the_primary_name(client, query_text, expected_name):
     assert search_cities(client, query_text)[0]["name"] == expected_name
 
 

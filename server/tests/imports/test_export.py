@@ -138,6 +138,14 @@ def test_text_that_a_spreadsheet_would_interpret_gets_an_apostrophe(export_file,
     assert read_first_row(response)["Name"] == f"'{name}"
 
 
+@pytest.mark.parametrize("separator", [";", "\t", "\n", "\r\n"])
+@pytest.mark.parametrize("formula", ["=1+1", " @SUM(A1)", '"=1+1'])
+def test_formula_after_a_separator_gets_an_apostrophe(export_file, separator, formula):
+    response = export_file("privileges", PrivilegeFactory(terms=f"A{separator}{formula}").org_id)
+
+    assert read_first_row(response)["Terms"] == f"A{separator}'{formula}"
+
+
 def test_negative_coordinate_stays_a_number(export_file):
     response = export_file("branches", BranchFactory(lon=-122.68).org_id)
 

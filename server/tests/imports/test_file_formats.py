@@ -3,11 +3,11 @@ from io import BytesIO
 from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
-from openpyxl import Workbook
 
 from perkbell.models import Branch, Privilege
 from tests.support.clients import get_field_error_codes
 from tests.support.database import list_rows
+from tests.support.workbooks import build_workbook
 
 HEADER = "Name,Address,Lat,Lon\n"
 ROW = "Café,München,48.137,-11.5\n"
@@ -18,21 +18,6 @@ MEGABYTE = 1024 * 1024
 
 def list_branches():
     return [(row.name, row.address, row.lat, row.lon) for row in list_rows(Branch)]
-
-
-def build_workbook(*sheets, number_formats=(), merged_ranges=()):
-    workbook, output = Workbook(), BytesIO()
-    workbook.remove(workbook.active)
-    for rows in sheets:
-        worksheet = workbook.create_sheet()
-        for row in rows:
-            worksheet.append(row)
-        for coordinate, number_format in number_formats:
-            worksheet[coordinate].number_format = number_format
-        for merged_range in merged_ranges:
-            worksheet.merge_cells(merged_range)
-    workbook.save(output)
-    return output.getvalue()
 
 
 def build_archive(name, content):
@@ -49,11 +34,30 @@ def test_windows_1252_with_semicolons_and_decimal_commas_is_intact(import_branch
 
 
 @pytest.mark.parametrize("encoding", ["cp1252", "utf-8", "utf-8-sig", "utf-16"])
-@pytest.mark.parametrize("name", ["é", "Säästö ÅÄÖ", "€5 \u2013 “Çà”", "José\u2019s"])
+@pytest.mark.parametrize(
+    "name", ["é", "Säästö ÅÄÖ", "€5 \u2013 “Çà”", "José\u2019s", "Škoda", "Perù"]
+)
 def test_short_file_keeps_its_characters_in_each_encoding(import_branches, encoding, name):
     import_branches(f"{HEADER}{name},Road,1,2".encode(encoding))
 
     assert list_branches() == [(name, "Road", 1, 2)]
+
+
+@pytest.mark.parametrize(
+    ("encoding", "row"),
+    [
+        ("cp1250", "Żabka,Łódź"),
+        ("cp1250", "Lékárna Příbram,České Budějovice"),
+        ("cp1251", "Магазин,Москва"),
+        ("cp1254", "Kadıköy Şubesi,Bağdat Caddesi"),  # noqa: RUF001
+        ("cp932", "コーヒー店,東京都"),
+        ("gbk", "咖啡店,北京市"),
+    ],
+)
+def test_other_code_page_is_refused_naming_the_cause(import_branches, encoding, row):
+    response = import_branches(f"{HEADER}{row},1,2".encode(encoding))
+
+    assert get_field_error_codes(response) == {"file": "unsupported_encoding"}
 
 
 LAYOUTS = {

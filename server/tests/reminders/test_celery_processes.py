@@ -31,9 +31,27 @@ SELECT_BLOCKED_BY_THIS_CONNECTION = text(
 )
 
 
+class ObservedMailbox(Mailbox):
+    def __init__(self, directory):
+        super().__init__(directory)
+        self.greeting_callbacks = []
+
+    async def handle_EHLO(self, _server, session, _envelope, host_name, responses):  # noqa: N802
+        session.host_name = host_name
+        while self.greeting_callbacks:
+            self.greeting_callbacks.pop()()
+        return responses
+
+
+def kill_pool_process(tmp_path):
+    os.kill(int((tmp_path / "pool.pid").read_text()), signal.SIGKILL)
+
+
 @pytest.fixture
 def smtp_server(tmp_path):
-    server = Controller(Mailbox(tmp_path / "mail"), hostname="127.0.0.1", port=find_free_port())
+    server = Controller(
+        ObservedMailbox(tmp_path / "mail"), hostname="127.0.0.1", port=find_free_port()
+    )
     server.start()
     yield server
     server.stop()
@@ -77,7 +95,7 @@ def kill_blocked_worker(start_process, tmp_path):
             start_process("worker", "--concurrency=1")
             yield
             wait_until(lambda: connection.scalar(SELECT_BLOCKED_BY_THIS_CONNECTION))
-            os.kill(int((tmp_path / "pool.pid").read_text()), signal.SIGKILL)
+            kill_pool_process(tmp_path)
 
     return hold_profile_lock
 
@@ -126,6 +144,18 @@ def test_worker_killed_between_send_and_commit_emails_once(
 ):
     with kill_blocked_worker(due_member):
         enqueue_task(DISPATCH_TASK)
+
+    wait_until(lambda: list_statuses() == ["sent"])
+    assert len(smtp_server.handler.mailbox) == 1
+
+
+def test_worker_killed_while_it_connects_to_the_mail_server_emails_once(
+    due_member, start_process, smtp_server, tmp_path
+):
+    smtp_server.handler.greeting_callbacks.append(lambda: kill_pool_process(tmp_path))
+    start_process("worker", "--concurrency=1")
+
+    enqueue_task(DISPATCH_TASK)
 
     wait_until(lambda: list_statuses() == ["sent"])
     assert len(smtp_server.handler.mailbox) == 1

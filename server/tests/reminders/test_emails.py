@@ -1,10 +1,13 @@
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
+from redis import RedisError
 
 from dev.factories import ProfileFactory
 from perkbell.models import Profile
 from perkbell.services.reminders.daily_job import run_daily_job
+from perkbell.signal_bus import get_signal_bus
 from tests.support.database import list_rows
 from tests.support.reminders import FIRE_TIME, create_expiring_privilege, dispatch_due_reminders
 
@@ -52,6 +55,15 @@ def test_member_gets_one_email_per_date(subscriber, gateways):
 
     subjects = [message.subject for message in gateways.mail.outbox]
     assert subjects == ["Hour 0: Coffee", "Hour 24: Coffee"]
+
+
+def test_email_repeated_after_a_lost_receipt_has_the_same_message_id(subscriber, gateways):
+    with patch.object(get_signal_bus().redis, "set", side_effect=RedisError):
+        for _ in range(2):
+            gateways.push.send(subscriber.id, "Ends today", "Free coffee", FIRE_TIME)
+
+    first_message, second_message = gateways.mail.outbox
+    assert first_message.message_id == second_message.message_id is not None
 
 
 def test_email_offers_link_and_one_click_header(settings, gateways, unsubscribe_url):

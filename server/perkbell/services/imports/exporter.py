@@ -10,7 +10,7 @@ from perkbell.models import Organization
 from perkbell.services.imports import storage
 from perkbell.services.imports.fields import ImportContext, ImportField, ImportKind, Values
 from perkbell.services.imports.formula_escaping import escape_text
-from perkbell.services.imports.threads import run_in_thread
+from perkbell.threads import run_in_thread
 
 STATUS_HEADER = "Status (not imported)"
 

@@ -19,6 +19,9 @@ from perkbell.services.imports.errors import InvalidCellError, quote_value
 Values = dict[str, Any]
 """A row's values by model attribute."""
 
+# anyascii would otherwise import its data package inside `run_in_thread`.
+anyascii("é")
+
 
 @lru_cache(maxsize=1024)
 def fold_keyword(text: str) -> str:

@@ -27,7 +27,7 @@ from perkbell.services.imports.errors import InvalidFileError
 from perkbell.services.imports.fields import ImportKind
 from perkbell.services.imports.planning import ImportPlan, ImportPlanner
 from perkbell.services.imports.tables import Table, read_table
-from perkbell.services.imports.threads import run_in_thread
+from perkbell.threads import run_in_thread
 
 
 def read_upload(kind: ImportKind, file: FileStorage, mapping: ColumnMapping | None) -> Table:

@@ -5,12 +5,10 @@ import re
 from collections.abc import Callable, Iterator
 from functools import partial
 from itertools import islice
-from math import inf
-
-from charset_normalizer import from_bytes
 
 from perkbell.schemas.imports import BYTES_PER_MEGABYTE, MAX_FILE_MEGABYTES
-from perkbell.services.imports.errors import InvalidFileError, build_unreadable_file_error
+from perkbell.services.imports.decoding import decode_text
+from perkbell.services.imports.errors import InvalidFileError
 from perkbell.services.imports.rows import Row, Sheet
 from perkbell.services.imports.workbooks import read_workbook_sheets
 
@@ -21,22 +19,6 @@ DELIMITER_DECLARATION = re.compile(r'\A"?sep=."?[\r\n]+', re.IGNORECASE)
 SAMPLE_ROW_COUNT = 50
 
 csv.field_size_limit(MAX_FILE_MEGABYTES * BYTES_PER_MEGABYTE)
-
-
-def decode_text(content: bytes) -> str:
-    # Scoring the text for plausibility refuses or misreads short tables of names, so the arguments
-    # turn it off: what decodes as Unicode is Unicode.
-    match = from_bytes(
-        content,
-        cp_isolation=["utf_8", "utf_16", "cp1252"],
-        threshold=inf,
-        steps=1,
-        chunk_size=1,
-        preemptive_behaviour=False,
-    ).best()
-    if match is None or "\0" in str(match):
-        raise build_unreadable_file_error()
-    return str(match)
 
 
 def split_lines(text: str) -> Iterator[str]:

@@ -9,10 +9,12 @@ from icalendar import Calendar, Event
 
 from perkbell.clock import get_now, get_today
 from perkbell.domain.period import ONE_DAY, iterate_periods
+from perkbell.extensions import db
 from perkbell.models import Profile
 from perkbell.services.reminders.activity import Activity, Entitlement, load_activity
 from perkbell.services.reminders.labels import Label, load_labels
 from perkbell.services.reminders.schedule import load_entitlements
+from perkbell.threads import run_in_thread
 
 RENEWAL_HORIZON = timedelta(days=365)
 
@@ -57,14 +59,7 @@ def build_event(deadline: Deadline, label: Label) -> Event:
     return event
 
 
-def build_calendar_file(profile: Profile) -> bytes:
-    entitlements = load_entitlements(profile)
-    activity, today = load_activity(entitlements), get_today(profile.time_zone)
-    deadlines = sorted(
-        deadline for item in entitlements for deadline in iterate_deadlines(item, activity, today)
-    )
-    labels = load_labels(deadline.privilege_id for deadline in deadlines)
-
+def encode_calendar(deadlines: list[Deadline], labels: dict[UUID, Label]) -> bytes:
     calendar = Calendar()
     calendar.add("version", "2.0")
     calendar.add("prodid", "-//Perkbell//Deadlines//EN")
@@ -72,3 +67,15 @@ def build_calendar_file(profile: Profile) -> bytes:
         calendar.add_component(build_event(deadline, labels[deadline.privilege_id]))
     content: bytes = calendar.to_ical()
     return content
+
+
+def build_calendar_file(profile: Profile) -> bytes:
+    entitlements = load_entitlements(profile)
+    activity, today = load_activity(entitlements), get_today(profile.time_zone)
+    deadlines = sorted(
+        deadline for item in entitlements for deadline in iterate_deadlines(item, activity, today)
+    )
+    labels = load_labels(deadline.privilege_id for deadline in deadlines)
+    # Return the connection to the pool for as long as the encoding takes.
+    db.session.commit()
+    return run_in_thread(lambda: encode_calendar(deadlines, labels))
