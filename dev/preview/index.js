@@ -11,7 +11,7 @@ TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
 
 // A browser test sets `previewOptions` before the page loads, and drives `previewServices`.
 const { apiUrl = getDevelopmentApiUrl(window.location.hostname), ...options } =
-  window.previewOptions ?? {};
+  window.previewOptions ?? { network: { hasRealSocket: true } };
 const services = { ...createFakeServices(apiUrl, options), storage: AsyncStorage };
 window.previewServices = services;
 

@@ -18,14 +18,19 @@ export function selectRecentlyExpired(benefits, today) {
     .sort((first, second) => compareDeadlines(second.effectiveEndDate, first.effectiveEndDate));
 }
 
-export function selectExpiring(benefits) {
+function selectExpiring(benefits) {
   return benefits.filter((benefit) => isUsable(benefit) && benefit.status === 'expiring');
 }
 
-export function selectResettingSoon(benefits) {
+function selectResettingSoon(benefits) {
   return benefits.filter(
     (benefit) => isUsable(benefit) && benefit.status === 'active' && benefit.isPeriodExpiring,
   );
+}
+
+/** Returns how many benefits the Expiring tab lists. */
+export function countEndingSoon(benefits) {
+  return selectExpiring(benefits).length + selectResettingSoon(benefits).length;
 }
 
 /** Returns the eligible benefits with `status` that are not hidden. */

@@ -1,9 +1,4 @@
-import {
-  buildTabSections,
-  selectByStatus,
-  selectExpiring,
-  selectResettingSoon,
-} from './benefitTabs';
+import { buildTabSections, countEndingSoon, selectByStatus } from './benefitTabs';
 import { summarizeValue } from './savings';
 
 /** Returns everything that the Benefits screen shows on `tab`. */
@@ -11,7 +6,7 @@ export function buildBenefitsOverview(benefits, tab, today) {
   return {
     sections: buildTabSections(tab, benefits, today),
     summary: summarizeValue(benefits, today),
-    endingCount: selectExpiring(benefits).length + selectResettingSoon(benefits).length,
+    endingCount: countEndingSoon(benefits),
     missingDateBenefits: selectByStatus(benefits, 'missing_anchor_date'),
   };
 }

@@ -5,6 +5,9 @@ import { formatISO } from 'date-fns/formatISO';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
 
+/** Where a birthday picker opens, so that most members scroll only a few years. */
+export const TYPICAL_BIRTH_DATE = '1990-06-15';
+
 /** Returns local noon, an hour that no daylight saving change skips. */
 export function parseCalendarDate(calendarDate) {
   const [year, month, day] = calendarDate.split('-').map(Number);

@@ -57,7 +57,7 @@ export function addOfferClick(offerClickTotals, { body, privilege: { category } 
 /** @param {StateChange[]} changes */
 export function applyStateChanges(states, changes) {
   const stateByPrivilegeId = { ...states.stateByPrivilegeId };
-  for (const change of changes) {
+  for (const change of changes.filter(({ privilegeId }) => privilegeId)) {
     const state = stateByPrivilegeId[change.privilegeId] ?? DEFAULT_STATE;
     stateByPrivilegeId[change.privilegeId] = applyStateChangeOnce(state, change);
   }

@@ -4,9 +4,7 @@ import {
   findEarlierUsageDate,
   findUsageDateError,
 } from './usageEntry';
-import { createBenefit as createBaseBenefit } from '../../tests/support/benefits';
-
-const createBenefit = (fields) => createBaseBenefit({ validWeekdays: [], ...fields });
+import { createBenefit } from '../../tests/support/benefits';
 
 // Today is Wednesday, 10 March 2027.
 const MONTHLY = { renewPeriod: 'monthly' };

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { TabBar } from './TabBar';
-import { selectExpiring } from '../domain/benefitTabs';
+import { countEndingSoon } from '../domain/benefitTabs';
 import { useBenefits } from '../queries/benefits';
 import { useNotificationPermission } from '../queries/notificationPermission';
 import { BenefitsScreen } from '../screens/member/BenefitsScreen';
@@ -16,7 +16,7 @@ const Tab = createBottomTabNavigator();
 function useBadgeOptions() {
   const { isOff } = useNotificationPermission();
   const { data } = useBenefits();
-  const expiringCount = isOff && data ? selectExpiring(data.benefits).length : 0;
+  const expiringCount = isOff && data ? countEndingSoon(data.benefits) : 0;
   if (expiringCount === 0) return {};
   return {
     tabBarBadge: expiringCount,

@@ -4,7 +4,7 @@ import { createStore } from 'zustand';
 
 import { createAccountSync, refetchResources, SYNCED_RESOURCES } from './accountSync';
 import { CATALOG_KEY } from './catalog';
-import { sendStateChange } from './states';
+import { sendQueuedChange } from './queuedChanges';
 import { revokeSession } from '../api/auth';
 import { createApiClient } from '../api/client';
 import { computeRetryDelay } from '../domain/backoff';
@@ -48,8 +48,8 @@ function loadAccountQueue(device, { accountStorage, client, queryClient, persist
   return loadMutationQueue({
     accountStorage,
     async sendChange(change) {
-      await sendStateChange(client, queryClient, change);
-      // The stored states have to hold the change before the queue drops it.
+      await sendQueuedChange(client, queryClient, change);
+      // The stored cache has to hold the change before the queue drops it.
       await persistence.waitForWrites();
     },
     freeStorage: persistence.clearCache,

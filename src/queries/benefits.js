@@ -9,6 +9,7 @@ import { buildMembershipsQuery } from './memberships';
 import { useProfile } from './profile';
 import { buildStatesQuery } from './states';
 import { createBenefitListBuilder } from '../domain/benefits';
+import { applyMembershipChanges } from '../domain/dateChanges';
 import { applyStateChanges } from '../domain/stateChanges';
 
 const BenefitsContext = createContext(null);
@@ -18,14 +19,17 @@ export function BenefitsProvider({ children }) {
   const today = useToday();
   const { birthDate } = useProfile();
   const waitingChanges = useWaitingChanges();
-  const { data: memberships, error: membershipsError } = useQuery(buildMembershipsQuery(account));
+  const { data: savedMemberships, error: membershipsError } = useQuery(
+    buildMembershipsQuery(account),
+  );
   const { data: catalog, error: catalogError } = useQuery(buildCatalogQuery(account));
   const { data: states, error: statesError } = useQuery(buildStatesQuery(account));
   const [buildBenefitList] = useState(createBenefitListBuilder);
   const organizationById = catalog?.organizationById;
 
   const data = useMemo(() => {
-    if (!memberships || !organizationById || !states) return undefined;
+    if (!savedMemberships || !organizationById || !states) return undefined;
+    const memberships = applyMembershipChanges(savedMemberships, waitingChanges);
     const { stateByPrivilegeId, offerClickTotals } = applyStateChanges(states, waitingChanges);
     const benefits = buildBenefitList({
       memberships,
@@ -35,7 +39,15 @@ export function BenefitsProvider({ children }) {
       today,
     });
     return { benefits, memberships, organizationById, offerClickTotals };
-  }, [memberships, organizationById, states, waitingChanges, birthDate, today, buildBenefitList]);
+  }, [
+    savedMemberships,
+    organizationById,
+    states,
+    waitingChanges,
+    birthDate,
+    today,
+    buildBenefitList,
+  ]);
 
   const error = membershipsError ?? catalogError ?? statesError;
   const value = useMemo(

@@ -22,6 +22,10 @@ export function buildMembershipsQuery({ client }) {
   };
 }
 
+export function replaceMembership(list, membership) {
+  return list.map((item) => (item.id === membership.id ? membership : item));
+}
+
 /** Refetches after a failure too: a 409, or a lost response, means that the server has moved on. */
 function useMembershipMutation(sendRequest, updateList) {
   const { client, queryClient } = useAccount();
@@ -52,7 +56,7 @@ export function useCreateMembership() {
 export function useUpdateMembership() {
   return useMembershipMutation(
     (client, { id, ...body }) => updateMembership(client, id, body),
-    (list, membership) => list.map((item) => (item.id === membership.id ? membership : item)),
+    replaceMembership,
   );
 }
 

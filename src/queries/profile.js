@@ -1,6 +1,7 @@
 import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
+import { useWaitingChanges } from './connection';
 import { useAccount } from './contexts';
 import {
   changePassword,
@@ -11,6 +12,7 @@ import {
   requestEmailConfirmation,
   updateProfile,
 } from '../api/profile';
+import { applyProfileChanges } from '../domain/dateChanges';
 import { showToast } from '../store/toastStore';
 import { describeError } from '../text/errors';
 
@@ -27,17 +29,18 @@ export function buildProfileQuery({ client, session }) {
   };
 }
 
-/** Always has a value: sign-in delivers the first one. Includes pending optimistic updates. */
+/** Always has a value: sign-in delivers the first one. Includes changes that are not saved yet. */
 export function useProfile() {
   const savedProfile = useQuery(buildProfileQuery(useAccount())).data;
+  const currentProfile = applyProfileChanges(savedProfile, useWaitingChanges());
   // Pending values stay out of the cache, so a failure needs no rollback and is never persisted.
   const pendingUpdates = useMutationState({
     filters: { mutationKey: OPTIMISTIC_UPDATE_KEY, status: 'pending' },
     select: (mutation) => mutation.state.variables,
   });
   return useMemo(
-    () => Object.assign({}, savedProfile, ...pendingUpdates),
-    [savedProfile, pendingUpdates],
+    () => Object.assign({}, currentProfile, ...pendingUpdates),
+    [currentProfile, pendingUpdates],
   );
 }
 

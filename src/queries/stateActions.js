@@ -28,6 +28,19 @@ export function createStateActions(queue, generateId) {
     revertUse: (privilege, { id, usageDate, usedAt, amount }) =>
       enqueueChange(privilege, { usageEvent: { id, usageDate, usedAt, amount, isReverted: true } }),
 
+    /** Sets or clears the birthday or the membership start date that the benefit counts from. */
+    setAnchorDate({ privilege: { title, renewAnchor }, membership }, date) {
+      const change =
+        renewAnchor === 'birth_date'
+          ? { resource: 'profile', body: { birthDate: date } }
+          : {
+              resource: 'memberships',
+              membershipId: membership.id,
+              body: { membershipStartDate: date },
+            };
+      return queue.enqueueChange({ ...change, privilege: { title } });
+    },
+
     recordOfferClick: (privilege) =>
       enqueueChange(privilege, {
         offerClickEvent: { id: generateId(), clickedAt: new Date().toISOString() },

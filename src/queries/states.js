@@ -1,4 +1,4 @@
-import { fetchStates, updateState } from '../api/states';
+import { fetchStates } from '../api/states';
 import { addOfferClick } from '../domain/stateChanges';
 
 export const STATES_KEY = ['states'];
@@ -21,22 +21,13 @@ export function buildStatesQuery({ client }) {
   };
 }
 
-export async function sendStateChange(client, queryClient, change) {
-  const state = await updateState(client, change.privilegeId, change.body);
-  if (!state.usageEvents) {
-    throw new Error(`The response for privilege ${change.privilegeId} is not a state.`);
-  }
-  // A fetch that began before this write would otherwise replace it with older states.
-  await queryClient.cancelQueries({ queryKey: STATES_KEY });
-  queryClient.setQueryData(
-    STATES_KEY,
-    (states) =>
-      states && {
-        stateByPrivilegeId: {
-          ...states.stateByPrivilegeId,
-          [change.privilegeId]: selectStoredFields(state),
-        },
-        offerClickTotals: addOfferClick(states.offerClickTotals, change),
-      },
-  );
+/** Returns `states` with the server's answer to `change`. */
+export function mergeState(states, state, change) {
+  return {
+    stateByPrivilegeId: {
+      ...states.stateByPrivilegeId,
+      [change.privilegeId]: selectStoredFields(state),
+    },
+    offerClickTotals: addOfferClick(states.offerClickTotals, change),
+  };
 }

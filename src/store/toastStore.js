@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export const useToastStore = create(() => ({ toast: null }));
+export const useToastStore = create(() => ({ toast: null, footerHeight: 0 }));
 
 /**
  * Shows a short message above the bottom bar, in place of the current one.
@@ -13,4 +13,9 @@ export function showToast(toast) {
 
 export function hideToast() {
   useToastStore.setState({ toast: null });
+}
+
+/** Keeps toasts above the footer of the focused screen. */
+export function setFooterHeight(footerHeight) {
+  useToastStore.setState({ footerHeight });
 }

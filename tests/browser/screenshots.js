@@ -1,5 +1,6 @@
 /**
- * Writes screenshots/<scenario>.<device>.png for the scenarios in ./scenarios.
+ * Writes screenshots/<scenario>.<device>.png for the scenarios in ./scenarios, and fails on
+ * what ./layoutAudit finds.
  * Usage: npm run screenshots -- [--device light,dark] [name prefix ...]
  *
  * A scenario is `{name, login, services, pendingPath, failingPath, run}`:
@@ -14,6 +15,7 @@ const { parseArgs } = require('node:util');
 
 const { DEVICES } = require('./devices');
 const { applyFontScale } = require('./fontScale');
+const { listLayoutProblems } = require('./layoutAudit');
 const { openPhone } = require('./phone');
 const { startPreview } = require('./preview');
 
@@ -60,6 +62,8 @@ async function captureScenario(preview, scenario, member, deviceName) {
     await phone.openApp();
     await scenario.run(phone);
     await phone.page.waitForTimeout(SETTLE_MILLISECONDS);
+    const problems = await phone.page.evaluate(listLayoutProblems);
+    if (problems.length > 0) throw new Error(problems.join('\n'));
     console.log(fileName);
   } catch (error) {
     console.error(`${fileName} failed: ${error.message}\n${phone.consoleErrors.join('\n')}`);

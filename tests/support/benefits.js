@@ -22,6 +22,7 @@ const DEFAULT_PRIVILEGE = {
   valueAmount: null,
   currency: null,
   isCredit: false,
+  validWeekdays: [],
   publishedAt: '2026-01-01T12:00:00Z',
   status: 'published',
 };

@@ -4,28 +4,6 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { pressButton, renderApp } from './renderApp';
 import { buildPrivilegeLink } from '../../src/domain/deepLinks';
 
-const TIMER_NAMES = [
-  'cancelAnimationFrame',
-  'cancelIdleCallback',
-  'clearImmediate',
-  'clearInterval',
-  'clearTimeout',
-  'hrtime',
-  'nextTick',
-  'performance',
-  'queueMicrotask',
-  'requestAnimationFrame',
-  'requestIdleCallback',
-  'setImmediate',
-  'setInterval',
-  'setTimeout',
-];
-
-/** Sets the clock to local noon of `calendarDate`, and leaves every timer real. */
-export function setCurrentDate(calendarDate) {
-  jest.useFakeTimers({ now: new Date(`${calendarDate}T12:00`), doNotFake: TIMER_NAMES });
-}
-
 /** Starts the app through the link to `privilege`, and returns the services once it shows. */
 export async function renderDetail({ member, privilege }, options) {
   const links = { initialUrl: buildPrivilegeLink(privilege.id) };

@@ -50,8 +50,3 @@ export async function pickValue(label, value) {
   await typeText('Picker value', value);
   await pressButton('Done');
 }
-
-/** Sets the date that the app sees, and leaves timers running. */
-export function setCurrentTime(instant) {
-  jest.useFakeTimers({ now: new Date(instant), advanceTimers: true });
-}

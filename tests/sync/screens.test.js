@@ -2,6 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { createInMemoryServer } from '../../dev/fakes/inMemoryServer';
 import { describeBenefitBadges } from '../../src/text/badges';
+import { freezeDate } from '../support/clock';
 import { pressButton, pressTab, renderApp, restartApp } from '../support/renderApp';
 
 // A row calls this function each time that it renders.
@@ -16,28 +17,7 @@ const MONTHLY_DRINK = {
   renewPeriod: 'monthly',
   usesPerPeriod: 1,
 };
-const REAL_TIMER_NAMES = [
-  'cancelAnimationFrame',
-  'cancelIdleCallback',
-  'clearImmediate',
-  'clearInterval',
-  'clearTimeout',
-  'hrtime',
-  'nextTick',
-  'performance',
-  'queueMicrotask',
-  'requestAnimationFrame',
-  'requestIdleCallback',
-  'setImmediate',
-  'setInterval',
-  'setTimeout',
-];
 let server, organization;
-
-/** Freezes `Date` alone. Just before a full minute, the app then checks the date every 100 ms. */
-function freezeDate(instant) {
-  jest.useFakeTimers({ now: new Date(instant), doNotFake: REAL_TIMER_NAMES });
-}
 
 function renderMemberApp(timeZone = 'UTC') {
   const member = server.createMember({ timeZone });

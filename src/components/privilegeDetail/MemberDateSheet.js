@@ -1,28 +1,22 @@
 import { useForm } from 'react-hook-form';
 
-import { useUpdateMembership } from '../../queries/memberships';
-import { useUpdateProfile } from '../../queries/profile';
+import { TYPICAL_BIRTH_DATE } from '../../domain/calendarDates';
+import { useStateActions } from '../../queries/stateActions';
 import { MEMBER_DATES } from '../../text/privilegeDetail';
 import { FormDateField } from '../forms/FormFields';
-import { createSubmitHandler } from '../forms/serverErrors';
 import { FormSheet } from '../forms/UnsavedInput';
 import { Button } from '../ui/Button';
-import { ErrorBanner } from '../ui/ErrorBanner';
 
 /** Adds, changes or removes the birthday or the membership start date that `benefit` counts from. */
 export function MemberDateSheet({ benefit, onClose }) {
-  const { privilege, organization, membership, anchorDate, today } = benefit;
-  const updateProfile = useUpdateProfile();
-  const updateMembership = useUpdateMembership();
+  const { privilege, organization, anchorDate, today } = benefit;
+  const { setAnchorDate } = useStateActions();
   const isBirthday = privilege.renewAnchor === 'birth_date';
-  const fieldName = isBirthday ? 'birthDate' : 'membershipStartDate';
   const { label, noun } = MEMBER_DATES[privilege.renewAnchor];
-  const form = useForm({ defaultValues: { [fieldName]: anchorDate } });
-  const { errors, isDirty, isSubmitting } = form.formState;
+  const form = useForm({ defaultValues: { date: anchorDate } });
 
-  const saveDate = createSubmitHandler(form, async (values) => {
-    if (isBirthday) await updateProfile.mutateAsync(values);
-    else await updateMembership.mutateAsync({ id: membership.id, ...values });
+  const saveDate = form.handleSubmit(({ date }) => {
+    setAnchorDate(benefit, date);
     onClose();
   });
 
@@ -30,12 +24,12 @@ export function MemberDateSheet({ benefit, onClose }) {
     <FormSheet
       title={`Your ${noun}`}
       subtitle={isBirthday ? 'For all your birthday benefits' : organization.name}
-      isDirty={isDirty}
+      isDirty={form.formState.isDirty}
       onClose={onClose}
     >
       <FormDateField
         control={form.control}
-        name={fieldName}
+        name="date"
         rules={{ required: anchorDate === null && 'Choose a date.' }}
         label={label}
         hint={
@@ -44,10 +38,10 @@ export function MemberDateSheet({ benefit, onClose }) {
             : 'The day you joined or opened your account. Your welcome email usually has it.'
         }
         maxDate={isBirthday ? today : null}
+        initialDate={isBirthday ? TYPICAL_BIRTH_DATE : today}
         isClearable
       />
-      <ErrorBanner message={errors.root?.message} />
-      <Button label="Save" isLoading={isSubmitting} onPress={saveDate} />
+      <Button label="Save" onPress={saveDate} />
     </FormSheet>
   );
 }

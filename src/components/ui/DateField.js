@@ -34,16 +34,17 @@ function PickerField({ pickerProps, onPick, ...fieldProps }) {
   );
 }
 
-/** `value`, `minDate` and `maxDate` are calendar dates or null. */
+/** `value`, `minDate` and `maxDate` are calendar dates or null. An empty field opens on `initialDate`. */
 export function DateField({
   value,
   onChange,
   minDate,
   maxDate,
+  initialDate = maxDate ?? minDate,
   isClearable = false,
   ...fieldProps
 }) {
-  const initialDate = value ?? maxDate ?? minDate;
+  const pickerDate = value ?? initialDate;
   return (
     <PickerField
       icon="calendar-outline"
@@ -51,7 +52,7 @@ export function DateField({
       valueText={value ? formatFullDate(value) : null}
       pickerProps={{
         mode: 'date',
-        value: initialDate ? parseCalendarDate(initialDate) : new Date(),
+        value: pickerDate ? parseCalendarDate(pickerDate) : new Date(),
         minimumDate: minDate ? parseCalendarDate(minDate) : undefined,
         maximumDate: maxDate ? parseCalendarDate(maxDate) : undefined,
       }}

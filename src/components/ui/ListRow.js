@@ -58,7 +58,8 @@ export function SwitchRow({ value, onValueChange, isDisabled = false, ...rowProp
   const colors = useColors();
   const control = (
     <Switch
-      aria-label={rowProps.title}
+      // Unlike other components, `Switch` does not pass `aria-label` to the native view.
+      accessibilityLabel={rowProps.title}
       value={value}
       onValueChange={onValueChange}
       disabled={isDisabled}

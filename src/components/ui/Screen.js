@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
-import { Children, createContext, use, useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { Children, createContext, use, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +10,7 @@ import { IconButton } from './IconButton';
 import { createThemedStyles } from './theme';
 import { RADIUS } from '../../constants/radius';
 import { MIN_TARGET_SIZE, SPACING } from '../../constants/spacing';
+import { setFooterHeight } from '../../store/toastStore';
 import { OfflineBar } from '../sync/OfflineBar';
 
 const MAX_TITLE_FONT_SCALE = 1.3;
@@ -71,19 +72,27 @@ function ScreenHeader({ title, actions }) {
 export function Screen({ title, actions, footer, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
+  const [measuredHeight, setMeasuredHeight] = useState(0);
+  const footerHeight = footer ? measuredHeight : 0;
+  useFocusEffect(
+    useCallback(() => {
+      setFooterHeight(footerHeight);
+      return () => setFooterHeight(0);
+    }, [footerHeight]),
+  );
+
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       <ScreenHeader title={title} actions={actions} />
       <OfflineBar />
-      <FooterHeightContext value={footer ? footerHeight : 0}>
+      <FooterHeightContext value={footerHeight}>
         <View style={styles.body}>{children}</View>
       </FooterHeightContext>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View
             style={[styles.footer, { paddingBottom: insets.bottom + SPACING.md }]}
-            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            onLayout={({ nativeEvent }) => setMeasuredHeight(nativeEvent.layout.height)}
           >
             {footer}
           </View>

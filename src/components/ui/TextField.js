@@ -62,7 +62,11 @@ export function TextField({
           {...inputProps}
         />
         {characterLimit && (
-          <AppText variant="caption" color="muted">
+          <AppText
+            variant="caption"
+            color="muted"
+            style={inputProps.multiline && styles.multilineCounter}
+          >
             {[...inputProps.value].length}/{characterLimit}
           </AppText>
         )}
@@ -93,4 +97,5 @@ const useStyles = createThemedStyles((colors) => ({
     color: colors.text,
   },
   multilineInput: { minHeight: 112, textAlignVertical: 'top' },
+  multilineCounter: { alignSelf: 'flex-end', paddingBottom: SPACING.md },
 }));

@@ -13,13 +13,13 @@ import { CONTROL_HEIGHT, MIN_TARGET_SIZE, SPACING } from '../../constants/spacin
 import { hideToast, useToastStore } from '../../store/toastStore';
 
 const DURATION_MILLISECONDS = 6_000;
-const BOTTOM_BAR_CLEARANCE = 88;
+const TAB_BAR_HEIGHT = 60;
 
 /** Draws what `showToast` was given. */
 export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const toast = useToastStore((state) => state.toast);
+  const { toast, footerHeight } = useToastStore();
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -33,7 +33,10 @@ export function ToastHost() {
   return (
     <Animated.View
       entering={FadeInDown}
-      style={[styles.toast, { bottom: insets.bottom + BOTTOM_BAR_CLEARANCE }]}
+      style={[
+        styles.toast,
+        { bottom: Math.max(insets.bottom + TAB_BAR_HEIGHT, footerHeight) + SPACING.md },
+      ]}
     >
       <Animated.View key={message} entering={ZoomIn.delay(120)}>
         <Icon

@@ -7,6 +7,7 @@ import { FormDateField, FormTextField } from '../../components/forms/FormFields'
 import { UnsavedInputGuard } from '../../components/forms/UnsavedInput';
 import { Field } from '../../components/ui/Field';
 import { ListRow, RowGroup } from '../../components/ui/ListRow';
+import { TYPICAL_BIRTH_DATE } from '../../domain/calendarDates';
 import { useToday } from '../../queries/contexts';
 import { useProfile, useSaveProfile } from '../../queries/profile';
 import { showToast } from '../../store/toastStore';
@@ -47,6 +48,7 @@ export function AccountScreen({ navigation }) {
         label="Birthday"
         hint="Optional. It tells us when your birthday benefits start."
         maxDate={today}
+        initialDate={TYPICAL_BIRTH_DATE}
         isClearable
       />
       <Field label="Sign-in">

@@ -3,8 +3,8 @@ import { useMemo, useState } from 'react';
 import { OrganizationTotals } from '../../components/history/OrganizationTotals';
 import { SavingsChart } from '../../components/history/SavingsChart';
 import { UseRow } from '../../components/history/UseRow';
+import { UndoUseSheet } from '../../components/privilegeDetail/UndoUseSheet';
 import { ChipGroup } from '../../components/ui/Chip';
-import { ConfirmSheet } from '../../components/ui/ConfirmSheet';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { List } from '../../components/ui/List';
 import { Screen } from '../../components/ui/Screen';
@@ -19,9 +19,8 @@ import {
 } from '../../domain/savings';
 import { useBenefits } from '../../queries/benefits';
 import { useToday } from '../../queries/contexts';
-import { useStateActions } from '../../queries/stateActions';
 import { formatCount } from '../../text/counts';
-import { formatFullDate, formatMonthAndYear } from '../../text/dates';
+import { formatMonthAndYear } from '../../text/dates';
 
 function listItems(uses) {
   return groupUsesByMonth(uses).flatMap((month) => [
@@ -64,23 +63,6 @@ function HistorySummary({ uses }) {
   );
 }
 
-function UndoSheet({ use: { benefit, event }, onClose }) {
-  const { revertUse } = useStateActions();
-  return (
-    <ConfirmSheet
-      title="Undo this use?"
-      message={`“${benefit.privilege.title}” on ${formatFullDate(event.usageDate)} leaves your history and your savings.`}
-      confirmLabel="Undo use"
-      cancelLabel="Keep it"
-      onConfirm={() => {
-        revertUse(benefit.privilege, event);
-        onClose();
-      }}
-      onClose={onClose}
-    />
-  );
-}
-
 export function HistoryScreen({ navigation }) {
   const query = useBenefits();
   const [undoneUse, setUndoneUse] = useState(null);
@@ -110,7 +92,7 @@ export function HistoryScreen({ navigation }) {
           />
         }
       />
-      {undoneUse && <UndoSheet use={undoneUse} onClose={() => setUndoneUse(null)} />}
+      {undoneUse && <UndoUseSheet use={undoneUse} onClose={() => setUndoneUse(null)} />}
     </Screen>
   );
 }

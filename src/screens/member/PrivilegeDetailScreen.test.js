@@ -1,9 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { freezeAtLocalNoon } from '../../../tests/support/clock';
 import {
   pressMenuAction,
   renderDetail,
-  setCurrentDate,
   waitForServerState,
 } from '../../../tests/support/privilegeDetail';
 import {
@@ -138,12 +138,12 @@ describe('actions', () => {
   test('a privilege that is hidden in January is still hidden and silent in February', async () => {
     const fields = { title: 'Car wash', renewPeriod: 'monthly', usesPerPeriod: 1 };
     const scenario = await createMemberWithPrivileges(fields);
-    setCurrentDate('2024-01-20');
+    freezeAtLocalNoon('2024-01-20');
     const services = await renderDetail(scenario);
     await pressMenuAction('Hide');
     await waitForServerState(scenario.member, { dismissed: true });
 
-    setCurrentDate('2024-02-05');
+    freezeAtLocalNoon('2024-02-05');
     await restartApp(services);
     await pressTab(/^All/);
 

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { freezeAtLocalNoon } from '../../../tests/support/clock';
 import {
   pressMenuAction,
   renderDetail,
-  setCurrentDate,
   waitForServerState,
 } from '../../../tests/support/privilegeDetail';
 import { pickValue, pressButton, typeText } from '../../../tests/support/renderApp';
@@ -38,7 +38,7 @@ const addStartDate = (date) =>
   saveMemberDate('Add membership start date', 'Membership start date', date);
 
 // A Friday.
-beforeEach(() => setCurrentDate('2024-05-10'));
+beforeEach(() => freezeAtLocalNoon('2024-05-10'));
 
 describe('Mark as used', () => {
   test('a double tap records one of two uses, and the privilege is still reminded', async () => {
@@ -211,6 +211,39 @@ describe('kinds of benefit', () => {
     expect(await screen.findByText('Renews in 361 days')).toBeOnTheScreen();
   });
 
+  test('a birthday added offline counts at once, and reaches the server later', async () => {
+    const { member, services } = await renderNewPrivilege(BIRTHDAY_WINDOW);
+    await screen.findByText('Add your date');
+    services.network.setConnected(false);
+
+    await saveMemberDate('Add birthday', 'Birthday', '1990-05-06');
+    await screen.findByText('10 days left');
+    services.network.setConnected(true);
+
+    await waitFor(async () =>
+      expect(await member.client.get('/me')).toMatchObject({ birthDate: '1990-05-06' }),
+    );
+  });
+
+  test('a start date added offline counts at once, and reaches the server later', async () => {
+    const { member, services } = await renderNewPrivilege({
+      renewAnchor: 'membership_start_date',
+      windowDays: 90,
+    });
+    await screen.findByText('Add your date');
+    services.network.setConnected(false);
+
+    await addStartDate('2024-02-15');
+    await screen.findByText('Last 5 days');
+    services.network.setConnected(true);
+
+    await waitFor(async () =>
+      expect((await member.client.get('/memberships')).items).toMatchObject([
+        { membershipStartDate: '2024-02-15' },
+      ]),
+    );
+  });
+
   test('an edited birthday moves the window', async () => {
     const scenario = await createMemberWithPrivileges(BIRTHDAY_WINDOW);
     await scenario.member.client.patch('/me', { birthDate: '1990-05-06' });
@@ -244,7 +277,7 @@ describe('kinds of benefit', () => {
     await pressButton('Mark as used');
     expect(await screen.findByText('Renews in 3 days')).toBeOnTheScreen();
 
-    setCurrentDate('2024-05-13');
+    freezeAtLocalNoon('2024-05-13');
     act(() => services.device.setForeground(true));
 
     expect(await screen.findByRole('button', { name: 'Mark as used' })).toBeOnTheScreen();

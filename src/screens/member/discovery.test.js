@@ -9,9 +9,7 @@ import {
 } from '../../../tests/support/server';
 
 async function includeUnaddedOrganizations() {
-  const toggle = await screen.findByRole('switch', {
-    name: "Include organizations I haven't added",
-  });
+  const toggle = await screen.findByLabelText("Include organizations I haven't added");
   fireEvent(toggle, 'valueChange', true);
 }
 
