@@ -5,11 +5,16 @@ import { useState } from 'react';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { Sheet } from '../ui/Sheet';
 
-function DiscardSheet({ onDiscard, onClose }) {
+function DiscardSheet({
+  title = 'Discard changes?',
+  message = "What you entered hasn't been saved.",
+  onDiscard,
+  onClose,
+}) {
   return (
     <ConfirmSheet
-      title="Discard changes?"
-      message="What you entered hasn't been saved."
+      title={title}
+      message={message}
       confirmLabel="Discard"
       cancelLabel="Keep editing"
       onConfirm={onDiscard}
@@ -19,7 +24,7 @@ function DiscardSheet({ onDiscard, onClose }) {
 }
 
 /** Put it in a screen. While `isActive`, Back, the swipe and the system button all ask first. */
-export function UnsavedInputGuard({ isActive }) {
+export function UnsavedInputGuard({ isActive, title, message }) {
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
@@ -27,6 +32,8 @@ export function UnsavedInputGuard({ isActive }) {
   if (!blockedAction) return null;
   return (
     <DiscardSheet
+      title={title}
+      message={message}
       onDiscard={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />

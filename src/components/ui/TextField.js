@@ -11,9 +11,12 @@ import { createThemedStyles, useColors } from './theme';
 import { SPACING } from '../../constants/spacing';
 import { MAX_FONT_SCALE } from '../../constants/typography';
 
+const WRAPPING_PROPS = { multiline: true, submitBehavior: 'blurAndSubmit', scrollEnabled: false };
+
 /**
  * Takes the props of `TextInput` too. `characterLimit` shows a counter and cuts nothing off, so
  * pasted text is never lost. `accessory` is an `IconButton` at the end of the box.
+ * `isWrapping` is for one logical line that wraps and grows: Return submits it.
  */
 export function TextField({
   label,
@@ -23,6 +26,7 @@ export function TextField({
   accessory,
   characterLimit,
   isPassword = false,
+  isWrapping = false,
   style,
   onFocus,
   onBlur,
@@ -59,6 +63,7 @@ export function TextField({
             setIsFocused(false);
             onBlur?.(event);
           }}
+          {...(isWrapping && WRAPPING_PROPS)}
           {...inputProps}
         />
         {characterLimit && (
