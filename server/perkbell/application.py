@@ -1,5 +1,6 @@
 """The application factory."""
 
+import gc
 import logging
 from pathlib import Path
 from typing import Any
@@ -67,4 +68,6 @@ def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
         app.register_blueprint(blueprint)
     for command in COMMANDS:
         app.cli.add_command(command)
+    # What exists by now lives as long as the process, so the collector need not scan it again.
+    gc.freeze()
     return app

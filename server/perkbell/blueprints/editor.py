@@ -9,8 +9,8 @@ from perkbell.models import CatalogChange
 from perkbell.models.catalog import CatalogRow
 from perkbell.schemas import editor as inputs
 from perkbell.schemas import editor_listing as outputs
-from perkbell.schemas.base import InputModel, OutputModel, PageOutput
-from perkbell.schemas.editor import UpdateInput
+from perkbell.schemas.base import OutputModel, PageOutput
+from perkbell.schemas.editor import CreateInput, UpdateInput
 from perkbell.schemas.editor_listing import ChangePageOutput, ChangeQuery, EditorListQuery
 from perkbell.services import catalog_audit, catalog_editing
 from perkbell.services.catalog_editing import CatalogTable
@@ -22,6 +22,7 @@ blueprint = APIBlueprint("editor", __name__, url_prefix="/editor")
 def register_resource(
     name: str,
     table: CatalogTable,
+    create_schema: type[CreateInput],
     update_schema: type[UpdateInput],
     row_schema: type[OutputModel],
     page_schema: type[PageOutput],
@@ -37,9 +38,9 @@ def register_resource(
 
     @resource_blueprint.post("")
     @require_editor
-    @resource_blueprint.input(table.input_schema, arg_name="body")
+    @resource_blueprint.input(create_schema, arg_name="body")
     @resource_blueprint.output(row_schema, status_code=201)
-    def create_row(body: InputModel) -> CatalogRow:
+    def create_row(body: CreateInput) -> CatalogRow:
         return catalog_editing.create_row(table, get_current_profile(), body)
 
     @resource_blueprint.get("/<uuid:row_id>")
@@ -61,6 +62,7 @@ def register_resource(
 register_resource(
     "organizations",
     catalog_editing.ORGANIZATIONS,
+    inputs.OrganizationCreateInput,
     inputs.OrganizationUpdateInput,
     outputs.EditorOrganizationOutput,
     outputs.EditorOrganizationPageOutput,
@@ -68,6 +70,7 @@ register_resource(
 register_resource(
     "campaigns",
     catalog_editing.CAMPAIGNS,
+    inputs.CampaignCreateInput,
     inputs.CampaignUpdateInput,
     outputs.EditorCampaignOutput,
     outputs.EditorCampaignPageOutput,
@@ -75,6 +78,7 @@ register_resource(
 register_resource(
     "privileges",
     catalog_editing.PRIVILEGES,
+    inputs.PrivilegeCreateInput,
     inputs.PrivilegeUpdateInput,
     outputs.EditorPrivilegeOutput,
     outputs.EditorPrivilegePageOutput,
@@ -82,6 +86,7 @@ register_resource(
 register_resource(
     "branches",
     catalog_editing.BRANCHES,
+    inputs.BranchCreateInput,
     inputs.BranchUpdateInput,
     outputs.EditorBranchOutput,
     outputs.EditorBranchPageOutput,

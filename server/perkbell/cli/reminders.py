@@ -4,7 +4,7 @@ import click
 from flask.cli import with_appcontext
 
 from perkbell.services.reminders.daily_job import run_daily_job
-from perkbell.services.reminders.dispatch import dispatch_member, list_due_user_ids
+from perkbell.services.reminders.dispatch import dispatch_members, list_due_user_ids
 
 
 @click.command("schedule-reminders")
@@ -20,6 +20,5 @@ def schedule_reminders() -> None:
 def dispatch_reminders() -> None:
     """Send the stored reminders that are due."""
     user_ids = list_due_user_ids()
-    for user_id in user_ids:
-        dispatch_member(user_id)
+    dispatch_members(user_ids)
     click.echo(f"Members with due reminders: {len(user_ids)}.")

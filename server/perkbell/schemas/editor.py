@@ -139,6 +139,28 @@ class BranchInput(InputModel):
     status: NonDraftStatus = PublicationStatus.PUBLISHED
 
 
+class CreateInput(InputModel):
+    """A repeated request with the same client-chosen `id` is 409, and creates no second row."""
+
+    id: UUID | None = None
+
+
+class OrganizationCreateInput(CreateInput, OrganizationInput):
+    pass
+
+
+class CampaignCreateInput(CreateInput, CampaignInput):
+    pass
+
+
+class PrivilegeCreateInput(CreateInput, PrivilegeInput):
+    pass
+
+
+class BranchCreateInput(CreateInput, BranchInput):
+    pass
+
+
 class UpdateInput(InputModel):
     """`version` is that of the row which the editor read."""
 

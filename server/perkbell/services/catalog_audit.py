@@ -4,7 +4,7 @@ from collections.abc import Iterable
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Text, Uuid, func, insert, literal, select
+from sqlalchemy import Text, func, insert, literal, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import joinedload
 
@@ -13,6 +13,7 @@ from perkbell.extensions import db
 from perkbell.models.editorial import CatalogChange, ChangeAction
 from perkbell.schemas.editor_listing import ChangeQuery
 from perkbell.services.listing import Page, fetch_page
+from perkbell.services.uuid_arrays import UuidArray
 
 
 def record_catalog_changes(
@@ -21,7 +22,7 @@ def record_catalog_changes(
     """Log one change per row ID in one statement. `field_names` are stored in camelCase."""
     columns = {
         CatalogChange.id: func.gen_random_uuid(),
-        CatalogChange.row_id: func.unnest(literal(list(row_ids), ARRAY(Uuid))),
+        CatalogChange.row_id: func.unnest(literal(list(row_ids), UuidArray)),
         CatalogChange.editor_id: literal(editor_id),
         CatalogChange.action: literal(action.value),
         CatalogChange.field_names: literal([to_camel(name) for name in field_names], ARRAY(Text)),

@@ -5,8 +5,10 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
+from psycopg.errors import UniqueViolation
 from pydantic import ValidationError
 from sqlalchemy import Select, select
+from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
 from perkbell.domain.enums import PublicationStatus
@@ -24,6 +26,7 @@ from perkbell.schemas.base import InputModel
 from perkbell.schemas.editor import (
     BranchInput,
     CampaignInput,
+    CreateInput,
     OrganizationInput,
     PrivilegeInput,
     TierUpdateInput,
@@ -83,9 +86,9 @@ def load_row(table: CatalogTable, row_id: UUID) -> CatalogRow:
     return row
 
 
-def commit_row(organization: Organization, row: CatalogRow) -> None:
+def commit_rows(organization: Organization, model: type[CatalogRow]) -> None:
     # Branches are not part of the synced catalog, so they need no new revision.
-    if isinstance(row, Branch):
+    if model is Branch:
         db.session.commit()
     else:
         commit_catalog_change(organization)
@@ -99,7 +102,17 @@ def lock_parent_organization(org_id: UUID) -> Organization:
         raise InvalidFieldError("orgId", "unknown_reference", message) from None
 
 
-def create_row(table: CatalogTable, editor: Profile, body: InputModel) -> CatalogRow:
+def insert_row(row: CatalogRow) -> None:
+    db.session.add(row)
+    try:
+        db.session.flush()
+    except IntegrityError as error:
+        if not isinstance(error.orig, UniqueViolation):
+            raise
+        raise ConflictError("duplicate_id", "A row with this id exists.") from None
+
+
+def create_row(table: CatalogTable, editor: Profile, body: CreateInput) -> CatalogRow:
     values = body.model_dump()
     row = table.model()
     if isinstance(row, Organization):
@@ -109,10 +122,9 @@ def create_row(table: CatalogTable, editor: Profile, body: InputModel) -> Catalo
     for apply_rules in table.rules:
         apply_rules(RowEdit(editor, organization, row, values))
     assign_values(row, values)
-    db.session.add(row)
-    db.session.flush()
+    insert_row(row)
     record_catalog_changes(editor.id, [row.id], ChangeAction.CREATE)
-    commit_row(organization, row)
+    commit_rows(organization, table.model)
     return row
 
 
@@ -182,5 +194,5 @@ def update_row(table: CatalogTable, editor: Profile, row_id: UUID, body: UpdateI
     if changed_names:
         row.increment_version()
         record_catalog_changes(editor.id, [row.id], action, changed_names)
-        commit_row(organization, row)
+        commit_rows(organization, table.model)
     return row

@@ -1,6 +1,5 @@
 """The branches near a position at which a member can use a privilege."""
 
-from collections.abc import Iterable
 from itertools import chain
 from typing import Any
 from uuid import UUID
@@ -12,7 +11,6 @@ from sqlalchemy import (
     Row,
     Select,
     Text,
-    Uuid,
     and_,
     any_,
     bindparam,
@@ -23,7 +21,6 @@ from sqlalchemy import (
     select,
     tuple_,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import aliased
 
 from perkbell.domain.enums import Channel, PublicationStatus
@@ -33,20 +30,12 @@ from perkbell.models import Branch, Profile
 from perkbell.schemas.nearby import NearbyInput
 from perkbell.services.in_store_privileges import list_available_privilege_ids
 from perkbell.services.privileges import load_privilege
+from perkbell.services.uuid_arrays import bind_uuid_array
 
 PAGE_SIZE = 100
 DISTANCE_DECIMAL_COUNT = 3
 
 LAT, LON = bindparam("lat", type_=Double), bindparam("lon", type_=Double)
-
-
-def bind_uuid_array(name: str) -> ColumnElement[Any]:
-    """Take one string from `format_array`: the driver is slow to adapt a list of 200 items."""
-    return cast(bindparam(name, type_=Text), ARRAY(Uuid))
-
-
-def format_array(ids: Iterable[str]) -> str:
-    return f"{{{','.join(ids)}}}"
 
 
 def build_distance_km(branch: type[Branch]) -> ColumnElement[float]:
@@ -62,11 +51,7 @@ DISTANCE_KM = build_distance_km(Branch)
 HAS_MATCHING_PRIVILEGE = and_(
     Branch.org_id == any_(bind_uuid_array("org_ids")),
     Branch.status == PublicationStatus.PUBLISHED,
-    or_(
-        Branch.has_all_privileges,
-        # The subquery makes PostgreSQL parse the array once instead of once per row.
-        Branch.privilege_ids.overlap(select(bind_uuid_array("privilege_ids")).scalar_subquery()),
-    ),
+    or_(Branch.has_all_privileges, Branch.privilege_ids.overlap(bind_uuid_array("privilege_ids"))),
 )
 IS_IN_RADIUS = and_(
     Branch.lat.between(bindparam("min_lat"), bindparam("max_lat")),
@@ -144,8 +129,8 @@ def build_nearby_json(profile: Profile, body: NearbyInput) -> bytes:
         "lon": body.lon,
         "radius_km": body.radius_km,
         **compute_bounding_box(body.lat, body.lon, body.radius_km)._asdict(),
-        "org_ids": format_array(privilege_ids_by_org_id),
-        "privilege_ids": format_array(chain(*privilege_ids_by_org_id.values())),
+        "org_ids": list(privilege_ids_by_org_id),
+        "privilege_ids": list(chain(*privilege_ids_by_org_id.values())),
     }
     connection = db.session.connection()
     statement = SELECT_BRANCHES if body.privilege_id else SELECT_BRANCHES_IN_RADIUS

@@ -3,8 +3,7 @@
 from datetime import date
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, exists, func, or_, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import any_, bindparam, exists, func, or_, select
 
 from perkbell.domain.enums import Channel, PublicationStatus
 from perkbell.errors import NotFoundError
@@ -20,11 +19,12 @@ from perkbell.schemas.catalog import (
 )
 from perkbell.services.eligibility import IS_PRIVILEGE_VISIBLE
 from perkbell.services.listing import build_search_condition, fetch_page
+from perkbell.services.uuid_arrays import bind_uuid_array
 
 SELECT_PRIVILEGE_COUNTS = (
     select(Privilege.org_id, func.count())
     .where(
-        Privilege.org_id == any_(bindparam("org_ids", type_=ARRAY(Uuid))),
+        Privilege.org_id == any_(bind_uuid_array("org_ids")),
         Privilege.status == PublicationStatus.PUBLISHED,
         or_(Privilege.valid_to.is_(None), Privilege.valid_to >= bindparam("today")),
     )

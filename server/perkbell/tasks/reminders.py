@@ -55,5 +55,4 @@ def start_dispatch() -> None:
 
 @shared_task(name="reminders.dispatch_batch")
 def dispatch_batch(user_ids: list[str]) -> None:
-    for user_id in user_ids:
-        dispatch.dispatch_member(UUID(user_id))
+    dispatch.dispatch_members(map(UUID, user_ids))

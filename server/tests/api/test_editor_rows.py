@@ -34,6 +34,25 @@ def test_created_row_is_listed_with_version_1(editor_client, resource):
     assert editor_client.get(f"/editor/{resource}").json["items"] == [response.json]
 
 
+@parametrize_resource
+def test_repeated_create_with_one_id_is_refused_and_changes_nothing(editor_client, resource):
+    row_id = str(uuid4())
+    created_row = post_row(editor_client, resource, id=row_id).json
+
+    response = post_row(editor_client, resource, id=row_id, status="archived")
+
+    assert (response.status_code, response.json["code"]) == (409, "duplicate_id")
+    assert editor_client.get(f"/editor/{resource}").json["items"] == [{**created_row, "id": row_id}]
+
+
+def test_one_of_concurrent_creates_with_one_id_succeeds(editor_client):
+    create_row = partial(post_row, editor_client, "organizations", id=str(uuid4()))
+
+    responses = run_concurrently(*[create_row] * 4)
+
+    assert sorted(response.status_code for response in responses) == [201, 409, 409, 409]
+
+
 @pytest.mark.parametrize("resource", CHILD_RESOURCES)
 def test_list_by_organization_has_its_rows_only(editor_client, resource):
     row, _other_row = FACTORY_BY_RESOURCE[resource].create_batch(2)

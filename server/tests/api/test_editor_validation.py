@@ -168,7 +168,7 @@ def test_privilege_of_another_organization_is_refused(editor_client):
     assert get_field_error_codes(response) == {"privilegeIds": "unknown_reference"}
 
 
-@pytest.mark.parametrize("schema_name", ["PrivilegeInput", "PrivilegeUpdateInput"])
+@pytest.mark.parametrize("schema_name", ["PrivilegeCreateInput", "PrivilegeUpdateInput"])
 def test_openapi_document_has_field_limits(app, schema_name):
     properties = app.spec["components"]["schemas"][schema_name]["properties"]
 

@@ -36,8 +36,8 @@ class ObservedMailbox(Mailbox):
         super().__init__(directory)
         self.greeting_callbacks = []
 
-    async def handle_EHLO(self, _server, session, _envelope, host_name, responses):  # noqa: N802
-        session.host_name = host_name
+    async def handle_EHLO(self, _server, session, _envelope, name, responses):  # noqa: N802
+        session.host_name = name
         while self.greeting_callbacks:
             self.greeting_callbacks.pop()()
         return responses

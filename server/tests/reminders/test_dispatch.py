@@ -137,6 +137,17 @@ def test_row_that_catalog_task_missed_is_cancelled(privilege, dispatch_at, attri
     assert list_statuses() == ["cancelled"]
 
 
+def test_error_for_one_member_does_not_stop_the_batch(app, gateways, dispatch_at):
+    for profile in ProfileFactory.create_batch(2):
+        create_expiring_privilege(profile)
+    run_daily_job()
+
+    with patch.object(gateways.push, "send", side_effect=[ValueError, None]):
+        dispatch_at(FIRE_TIME)
+
+    assert sorted(list_statuses()) == ["scheduled", "sent"]
+
+
 def test_failed_reminder_is_not_retried_on_same_day(privilege, fail_dispatch, dispatch_at):
     fail_dispatch()
     run_daily_job()

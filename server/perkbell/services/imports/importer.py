@@ -18,8 +18,7 @@ from perkbell.schemas.imports import (
     ImportOutput,
 )
 from perkbell.services.catalog_audit import record_catalog_changes
-from perkbell.services.catalog_editing import lock_parent_organization
-from perkbell.services.changes import commit_catalog_change
+from perkbell.services.catalog_editing import commit_rows, lock_parent_organization
 from perkbell.services.imports import storage
 from perkbell.services.imports.columns import validate_required_columns
 from perkbell.services.imports.dates import detect_date_order
@@ -80,7 +79,7 @@ def save_plan(
         storage.update_rows(kind, plan.updated_rows)
     for attributes, row_ids in plan.updated_ids_by_attributes.items():
         record_catalog_changes(editor_id, row_ids, ChangeAction.IMPORT, attributes)
-    commit_catalog_change(organization)
+    commit_rows(organization, kind.model)
 
 
 def plan_import(

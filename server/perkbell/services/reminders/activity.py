@@ -7,19 +7,19 @@ from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, or_, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import any_, or_, select
 
 from perkbell.domain.period import PrivilegeRule
 from perkbell.domain.status import Evaluation, Usage, evaluate_privilege
 from perkbell.extensions import db
 from perkbell.models import UsageEvent, UserPrivilegeState
+from perkbell.services.uuid_arrays import bind_uuid_array
 
 ActivityKey = tuple[UUID, UUID]
 """A user ID and a privilege ID."""
 
-MEMBERSHIP_IDS = bindparam("membership_ids", type_=ARRAY(Uuid))
-PRIVILEGE_IDS = bindparam("privilege_ids", type_=ARRAY(Uuid))
+MEMBERSHIP_IDS = bind_uuid_array("membership_ids")
+PRIVILEGE_IDS = bind_uuid_array("privilege_ids")
 SELECT_MUTED_STATES = select(
     UserPrivilegeState.user_id, UserPrivilegeState.privilege_id, UserPrivilegeState.dismissed
 ).where(

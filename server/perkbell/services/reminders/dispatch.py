@@ -1,11 +1,12 @@
 """Passes due reminders to the push gateway, as one notification per member and day."""
 
 import logging
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, func, or_, select, text
+from sqlalchemy.exc import OperationalError
 
 from perkbell.clock import get_now
 from perkbell.domain.enums import ReminderKind, ReminderStatus
@@ -143,3 +144,15 @@ def dispatch_member(user_id: UUID) -> None:
         if rows:
             dispatch_rows(user_id, rows, now)
     db.session.commit()
+
+
+def dispatch_members(user_ids: Iterable[UUID]) -> None:
+    """An error that recurs for one member must not keep the others from their reminders."""
+    for user_id in user_ids:
+        try:
+            dispatch_member(user_id)
+        except OperationalError:
+            raise
+        except Exception:
+            logger.exception("The reminders of one member were not dispatched")
+            db.session.rollback()

@@ -4,11 +4,11 @@ from collections import defaultdict
 from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, field
 from datetime import date, datetime
+from functools import cache
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, func, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import any_, bindparam, func, select
 
 from perkbell.clock import get_now
 from perkbell.domain.enums import RenewAnchor
@@ -27,11 +27,12 @@ from perkbell.services.reminders.storage import (
     store_reminders,
 )
 from perkbell.services.states import RULE_COLUMNS
+from perkbell.services.uuid_arrays import bind_uuid_array
 
 CHUNK_MEMBER_COUNT = 1_000
 """Bounds a transaction's memory, and how long a member's write can wait for its locks."""
 
-USER_IDS = bindparam("user_ids", type_=ARRAY(Uuid))
+USER_IDS = bind_uuid_array("user_ids")
 SELECT_MEMBER_IDS = (
     select(Membership.user_id)
     .where(Membership.org_id == bindparam("org_id"))
@@ -123,26 +124,30 @@ def build_tier_plans(members: Sequence[Member]) -> dict[str | None, TierPlan]:
     return {tier: plan_by_membership_id[key] for tier, key in membership_id_by_tier.items()}
 
 
-def iterate_member_candidates(
-    member: Member, plan: TierPlan
-) -> Iterator[tuple[UUID, PrivilegeRule, list[Candidate]]]:
-    yield from plan.shared
-    for privilege_id, rule in plan.personal:
-        anchor = select_anchor_date(rule, member.membership_start_date, member.birth_date)
-        if candidates := list_candidates(rule, anchor, member.lead_days, *member.date_range):
-            yield privilege_id, rule, candidates
-
-
 def iterate_matches(members: Sequence[Member]) -> Iterator[Match]:
     plan_by_tier = build_tier_plans(members)
+
+    @cache
+    def select_shared_candidates(
+        tier: str | None, lead_days: tuple[int, ...], date_range: tuple[date, date]
+    ) -> list[tuple[UUID, PrivilegeRule, Candidate]]:
+        return [
+            (privilege_id, rule, candidate)
+            for privilege_id, rule, candidates in plan_by_tier[tier].shared
+            for candidate in select_candidates(candidates, lead_days, *date_range)
+        ]
+
     for member in members:
-        plan = plan_by_tier[member.tier]
-        for privilege_id, rule, candidates in iterate_member_candidates(member, plan):
-            for candidate in select_candidates(candidates, member.lead_days, *member.date_range):
-                anchor = select_anchor_date(rule, member.membership_start_date, member.birth_date)
-                entitlement = Entitlement(
-                    member.user_id, member.membership_id, privilege_id, rule, anchor
-                )
+        user_id, membership_id, tier = member.user_id, member.membership_id, member.tier
+        lead_days, date_range = tuple(member.lead_days), member.date_range
+        for privilege_id, rule, candidate in select_shared_candidates(tier, lead_days, date_range):
+            entitlement = Entitlement(user_id, membership_id, privilege_id, rule, rule.valid_from)
+            yield Match(entitlement, candidate, member.clock_settings)
+        for privilege_id, rule in plan_by_tier[tier].personal:
+            anchor = select_anchor_date(rule, member.membership_start_date, member.birth_date)
+            candidates = list_candidates(rule, anchor, lead_days, *date_range)
+            for candidate in select_candidates(candidates, lead_days, *date_range):
+                entitlement = Entitlement(user_id, membership_id, privilege_id, rule, anchor)
                 yield Match(entitlement, candidate, member.clock_settings)
 
 

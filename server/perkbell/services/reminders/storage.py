@@ -9,8 +9,7 @@ from typing import Any
 from uuid import UUID
 
 from pydantic_core import to_json
-from sqlalchemy import Uuid, any_, bindparam, select, text, update
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import any_, bindparam, select, text, update
 
 from perkbell.clock import get_now
 from perkbell.domain.enums import ReminderStatus
@@ -24,6 +23,7 @@ from perkbell.services.reminders.schedule import (
     load_entitlements,
     resolve_matches,
 )
+from perkbell.services.uuid_arrays import bind_uuid_array
 
 StoredRow = Sequence[Any]
 """The fields of `ScheduledReminder`, then the row's ID and status."""
@@ -41,6 +41,7 @@ SELECT_MEMBER_ORGANIZATION_ROWS = SELECT_MEMBER_ROWS.join(Privilege).where(
 SELECT_MEMBER_PRIVILEGE_ROWS = SELECT_MEMBER_ROWS.where(
     Reminder.privilege_id == bindparam("privilege_id")
 )
+UPDATE_ROWS = update(Reminder).where(Reminder.id == any_(bind_uuid_array("reminder_ids")))
 
 # One JSON parameter holds any number of rows, and is far cheaper to bind than a VALUES list.
 UPSERT_ROWS = text("""
@@ -61,11 +62,7 @@ UPSERT_ROWS = text("""
 
 def update_rows(reminder_ids: list[UUID], **values: Any) -> None:
     if reminder_ids:
-        is_listed = Reminder.id == any_(bindparam("ids", reminder_ids, type_=ARRAY(Uuid)))
-        db.session.execute(
-            update(Reminder).where(is_listed).values(values),
-            execution_options={"synchronize_session": False},
-        )
+        db.session.connection().execute(UPDATE_ROWS, {"reminder_ids": reminder_ids, **values})
 
 
 def load_member_rows(
