@@ -3,10 +3,14 @@ const { spawn, spawnSync } = require('node:child_process');
 const fs = require('node:fs');
 const path = require('node:path');
 
-const { concurrently } = require('concurrently');
-
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const SERVER_DIRECTORY = path.join(ROOT_DIRECTORY, 'server');
+const CELERY = 'celery --quiet --app dev.wsgi:celery_app';
+const SERVER_COMMANDS = [
+  'gunicorn --workers 1 --reload --graceful-timeout 1 dev.wsgi:app',
+  `${CELERY} worker --pool threads --concurrency 2`,
+  `${CELERY} beat --schedule .data/beat-schedule`,
+];
 
 function prepareServer() {
   const pythonPath = path.join(SERVER_DIRECTORY, '.venv/bin/python');
@@ -24,23 +28,14 @@ function prepareServer() {
   if (status !== 0) process.exit(1);
 }
 
-function startServer() {
-  const celery = '.venv/bin/celery --quiet --app dev.wsgi:celery_app';
-  return concurrently(
-    [
-      {
-        name: 'api',
-        command: 'exec .venv/bin/gunicorn --workers 1 --reload --graceful-timeout 1 dev.wsgi:app',
-      },
-      { name: 'worker', command: `exec ${celery} worker --pool threads --concurrency 2` },
-      { name: 'beat', command: `exec ${celery} beat --schedule .data/beat-schedule` },
-    ],
-    {
-      cwd: SERVER_DIRECTORY,
-      prefixColors: ['blue', 'magenta', 'cyan'],
-      killOthersOn: ['failure', 'success'],
-    },
-  );
+/** Detached, so that Ctrl-C reaches it once, as the SIGTERM of `stopProcesses`. */
+function startServerProcess(command) {
+  const [programName, ...programArguments] = command.split(' ');
+  return spawn(path.join(SERVER_DIRECTORY, '.venv/bin', programName), programArguments, {
+    cwd: SERVER_DIRECTORY,
+    stdio: ['ignore', 'inherit', 'inherit'],
+    detached: true,
+  });
 }
 
 /** Expo gets the terminal itself, which it needs for its QR code and its keyboard shortcuts. */
@@ -52,11 +47,16 @@ function startExpo(expoArguments) {
 }
 
 prepareServer();
-const server = startServer();
-const expo = startExpo(process.argv.slice(2));
+const children = [...SERVER_COMMANDS.map(startServerProcess), startExpo(process.argv.slice(2))];
 
-expo.on('exit', () => server.commands.forEach((command) => command.kill('SIGINT')));
-server.result.then(
-  () => expo.kill('SIGINT'),
-  () => expo.kill('SIGINT'),
-);
+function stopProcesses() {
+  for (const child of children.splice(0)) child.kill('SIGTERM');
+}
+
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, stopProcesses);
+for (const child of children) {
+  child.on('exit', (exitCode) => {
+    if (children.length > 0) process.exitCode = exitCode;
+    stopProcesses();
+  });
+}
