@@ -117,10 +117,10 @@ const branchForm = {
 
 /** `buildValues(row, today)` gives a default to each field that `row` lacks. */
 export const EDITOR_FORMS = {
-  organizations: { schemaName: 'OrganizationInput', hasDrafts: false, ...organizationForm },
-  campaigns: { schemaName: 'CampaignInput', hasDrafts: true, ...campaignForm },
-  privileges: { schemaName: 'PrivilegeInput', hasDrafts: true, ...privilegeForm },
-  branches: { schemaName: 'BranchInput', hasDrafts: false, ...branchForm },
+  organizations: { schemaName: 'OrganizationCreateInput', hasDrafts: false, ...organizationForm },
+  campaigns: { schemaName: 'CampaignCreateInput', hasDrafts: true, ...campaignForm },
+  privileges: { schemaName: 'PrivilegeCreateInput', hasDrafts: true, ...privilegeForm },
+  branches: { schemaName: 'BranchCreateInput', hasDrafts: false, ...branchForm },
 };
 
 /** Returns the entries of `fields` that differ from those of `baseFields`. */
