@@ -16,7 +16,7 @@ function getFormatter(currency, isWhole) {
 }
 
 /** Returns 2 for USD, 0 for JPY and 3 for KWD. */
-export function getFractionDigitCount(currency) {
+function getFractionDigitCount(currency) {
   return getFormatter(currency, false).resolvedOptions().maximumFractionDigits;
 }
 

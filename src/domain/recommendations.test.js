@@ -9,7 +9,7 @@ const ENDED = { validTo: '2027-03-01' };
 const publishOn = (date) => ({ publishedAt: parseCalendarDate(date).toISOString() });
 const getTitle = ({ privilege }) => privilege.title;
 
-function recommend(...fieldsList) {
+function buildSections(...fieldsList) {
   const benefits = fieldsList.map(createBenefit);
   return buildRecommendations({
     benefits,
@@ -62,7 +62,7 @@ test('the top category has the most taps, and a tie goes to the latest tap', () 
 });
 
 test('ranking is by score, then earliest end with none last, then title', () => {
-  const { unusedItems } = recommend(
+  const { unusedItems } = buildSections(
     { title: 'B ongoing' },
     { title: 'A ongoing' },
     { title: 'Ends', validTo: '2027-12-31' },
@@ -78,7 +78,7 @@ test('ranking is by score, then earliest end with none last, then title', () => 
 });
 
 test('a hidden privilege is not recommended', () => {
-  expect(recommend({ state: { dismissed: true }, ...publishOn(TODAY) })).toEqual({
+  expect(buildSections({ state: { dismissed: true }, ...publishOn(TODAY) })).toEqual({
     newItems: [],
     unusedItems: [],
     expiredItems: [],
@@ -86,7 +86,7 @@ test('a hidden privilege is not recommended', () => {
 });
 
 test('a recently expired privilege gets three available alternatives of its category', () => {
-  const { expiredItems } = recommend(
+  const { expiredItems } = buildSections(
     ENDED,
     { title: 'Another category', category: 'travel' },
     { title: 'A used up', usesPerPeriod: 1, ...USED_ONCE },
@@ -112,5 +112,5 @@ test.each([
     },
   ],
 ])('an ended privilege that %s is not recently expired', (_description, fields) => {
-  expect(recommend({ ...ENDED, ...fields }).expiredItems).toEqual([]);
+  expect(buildSections({ ...ENDED, ...fields }).expiredItems).toEqual([]);
 });

@@ -38,7 +38,8 @@ export function BenefitsProvider({ children }) {
       birthDate,
       today,
     });
-    return { benefits, memberships, organizationById, offerClickTotals };
+    const isCatalogIncomplete = memberships.some(({ orgId }) => !(orgId in organizationById));
+    return { benefits, memberships, organizationById, offerClickTotals, isCatalogIncomplete };
   }, [
     savedMemberships,
     organizationById,
@@ -62,7 +63,8 @@ export function BenefitsProvider({ children }) {
  *
  * `data` is `{benefits, memberships, organizationById, offerClickTotals}`, waiting changes
  * included. `benefits` also has archived privileges and those of other tiers: see `isEligible`.
- * Just after a membership is added, its organization can still be missing from `organizationById`.
+ * Just after a membership is added, its organization can still be missing from `organizationById`:
+ * `data.isCatalogIncomplete` is then true.
  */
 export function useBenefits() {
   return use(BenefitsContext);

@@ -1,6 +1,6 @@
 import { useAccount } from './contexts';
 import { usePagedQuery } from './pages';
-import { fetchBranches } from '../api/catalog';
+import { fetchBranches } from '../api/organizations';
 
 /** Lists an organization's branches; with `privilegeId`, those where that privilege is valid. */
 export function useBranches(orgId, privilegeId = null) {

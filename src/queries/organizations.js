@@ -3,7 +3,7 @@ import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useBenefits } from './benefits';
 import { useAccount } from './contexts';
 import { usePagedQuery } from './pages';
-import { createSuggestion, fetchOrganization, searchOrganizations } from '../api/catalog';
+import { createSuggestion, fetchOrganization, searchOrganizations } from '../api/organizations';
 
 /** Keeps the previous results until those for `searchText` and `type` arrive. */
 export function useOrganizationSearch(searchText, type) {

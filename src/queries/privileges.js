@@ -1,9 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMemo } from 'react';
 
 import { useBenefits } from './benefits';
 import { useAccount, useToday } from './contexts';
+import { usePagedQuery } from './pages';
 import { useProfile } from './profile';
-import { createReport, fetchPrivilege } from '../api/privileges';
+import { createReport, fetchPrivilege, fetchUnaddedPrivileges } from '../api/privileges';
 import { buildBenefit } from '../domain/benefits';
 import { isPrivilegeId } from '../domain/deepLinks';
 
@@ -40,6 +42,31 @@ export function useBenefit(privilegeId) {
     isNotFound: !isValidId || privilegeQuery.error?.status === 404,
     query: benefits ? privilegeQuery : benefitsQuery,
   };
+}
+
+/**
+ * Pages through the benefits of organizations that the member has not added.
+ *
+ * @param {{category?: string, q?: string}} filter
+ */
+export function useUnaddedBenefits(filter, isEnabled) {
+  const { client } = useAccount();
+  const today = useToday();
+  const orgIds = useBenefits().data?.memberships.map(({ orgId }) => orgId);
+  const query = usePagedQuery({
+    // The response depends on the memberships, so adding or removing one changes the key.
+    queryKey: ['unaddedPrivileges', filter, orgIds],
+    fetchPage: (cursor) => fetchUnaddedPrivileges(client, { ...filter, cursor }),
+    enabled: isEnabled && orgIds !== undefined,
+  });
+  const items = useMemo(
+    () =>
+      query.items?.map(({ organization, ...privilege }) =>
+        buildBenefit({ privilege, organization, membership: null, today }),
+      ),
+    [query.items, today],
+  );
+  return isEnabled ? { ...query, items } : null;
 }
 
 export function useCreateReport(privilegeId) {

@@ -58,7 +58,7 @@ export function BenefitCard({ benefit, note, onPress }) {
           )}
         </View>
         {summary && (
-          <AppText variant="small" color="secondary" numberOfLines={1}>
+          <AppText variant="small" color="secondary" numberOfLines={note ? undefined : 1}>
             {summary}
           </AppText>
         )}
@@ -68,16 +68,12 @@ export function BenefitCard({ benefit, note, onPress }) {
           </View>
         )}
         <View style={styles.statusLine}>
-          {pills.map((pill) => (
-            <Pill key={pill.label} {...pill} />
-          ))}
-          <AppText
-            variant="caption"
-            color="muted"
-            align="right"
-            numberOfLines={1}
-            style={styles.organization}
-          >
+          <View style={styles.pills}>
+            {pills.map((pill) => (
+              <Pill key={pill.label} {...pill} />
+            ))}
+          </View>
+          <AppText variant="caption" color="muted" numberOfLines={1} style={styles.organization}>
             {organization.name}
           </AppText>
         </View>
@@ -104,8 +100,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: 6,
     marginTop: SPACING.xs,
   },
-  organization: { flexGrow: 1, flexBasis: 72 },
+  pills: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  organization: { maxWidth: '100%' },
 });

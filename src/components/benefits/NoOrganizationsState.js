@@ -9,7 +9,7 @@ import { createThemedStyles } from '../ui/theme';
 const [TEAL, GREEN, , ORANGE] = MONOGRAM_COLORS;
 
 /** Three fanned tiles that stand for a member's organizations. */
-export function OrganizationsIllustration() {
+function OrganizationsIllustration() {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.fan}>

@@ -13,6 +13,14 @@ import { Touchable } from '../ui/Touchable';
 
 const MAX_FIGURE_FONT_SCALE = 1.4;
 
+/** Omits the currencies whose `amountKey` is 0, unless all are. */
+function formatTotals(totals, amountKey) {
+  const positiveTotals = totals.filter((total) => total[amountKey] > 0);
+  return (positiveTotals.length > 0 ? positiveTotals : [totals[0]]).map((total) =>
+    formatMoney(total[amountKey], total.currency),
+  );
+}
+
 /** Returns amounts, one per currency, or counts where nothing has a value. */
 function describeSummary({ totals, usableCount, useCount }) {
   if (totals.length === 0) {
@@ -25,15 +33,15 @@ function describeSummary({ totals, usableCount, useCount }) {
   }
   const [{ savedAmount, remainingAmount }] = totals;
   return {
-    remainingTexts: totals.map((total) => formatMoney(total.remainingAmount, total.currency)),
+    remainingTexts: formatTotals(totals, 'remainingAmount'),
     savedLabel: 'Saved this year',
-    savedTexts: totals.map((total) => formatMoney(total.savedAmount, total.currency)),
+    savedTexts: formatTotals(totals, 'savedAmount'),
     savedFraction: savedAmount / (savedAmount + remainingAmount || 1),
   };
 }
 
-function Figure({ label, texts: [mainText, ...otherTexts], variant, color, align }) {
-  const textProps = { align, maxFontSizeMultiplier: MAX_FIGURE_FONT_SCALE };
+function Figure({ label, texts: [mainText, ...otherTexts], variant, color }) {
+  const textProps = { maxFontSizeMultiplier: MAX_FIGURE_FONT_SCALE };
   return (
     <>
       <AppText variant="label" color="onBrandMuted" {...textProps}>
@@ -84,7 +92,7 @@ export function ValueHero({ summary, endingCount, onOpenHistory, onOpenExpiring 
   return (
     <HeroCard>
       <View style={styles.figures}>
-        <View accessible style={styles.remaining}>
+        <View accessible>
           <Figure label="Left to use" texts={remainingTexts} variant="display" color="onBrand" />
         </View>
         <Touchable
@@ -98,7 +106,6 @@ export function ValueHero({ summary, endingCount, onOpenHistory, onOpenExpiring 
               texts={savedTexts}
               variant="header"
               color="onBrandPositive"
-              align="right"
             />
           </View>
           <Icon name="chevron-forward" size={16} color="onBrandMuted" />
@@ -115,12 +122,12 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'flex-end',
+    justifyContent: 'space-between',
     columnGap: SPACING.md,
+    rowGap: SPACING.xs,
   },
-  remaining: { flexGrow: 1 },
   saved: {
     minHeight: MIN_TARGET_SIZE,
-    marginLeft: 'auto',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,

@@ -1,10 +1,17 @@
 import { useBenefits } from '../../queries/benefits';
-import { BenefitList, buildSectionItems } from '../benefits/BenefitList';
+import { BenefitList } from '../benefits/BenefitList';
+import { buildSectionItems } from '../benefits/SyncedList';
 import { QueryState } from '../ui/QueryState';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Skeleton } from '../ui/Skeleton';
 
 const UNADDED_TITLE = 'From other organizations';
+
+/** Pages with `unaddedQuery`, and refreshes with `ownQuery`, whose `refetch` covers both. */
+function combineQueries(ownQuery, unaddedQuery) {
+  const unaddedRefreshError = unaddedQuery?.isRefetchError ? unaddedQuery.error : null;
+  return { ...unaddedQuery, ...ownQuery, error: ownQuery.error ?? unaddedRefreshError };
+}
 
 /**
  * The member's own benefits, which never wait on the network, then those of `unaddedQuery`.
@@ -18,11 +25,11 @@ export function CatalogResults({ ownBenefits, unaddedQuery, emptyState, ...listP
   const items =
     ownBenefits &&
     buildSectionItems([
-      { title: 'Yours', detail: ownBenefits.length, benefits: ownBenefits },
+      { title: 'Yours', detail: ownBenefits.length, rows: ownBenefits },
       {
         title: UNADDED_TITLE,
         detail: `${unaddedBenefits.length}${unaddedQuery?.hasNextPage ? '+' : ''}`,
-        benefits: unaddedBenefits,
+        rows: unaddedBenefits,
       },
     ]);
 
@@ -34,7 +41,7 @@ export function CatalogResults({ ownBenefits, unaddedQuery, emptyState, ...listP
   );
   return (
     <BenefitList
-      query={{ ...unaddedQuery, ...ownQuery }}
+      query={combineQueries(ownQuery, unaddedQuery)}
       items={items}
       footer={unaddedState}
       emptyState={isUnaddedMissing ? null : emptyState}

@@ -13,6 +13,7 @@ import { Touchable } from '../ui/Touchable';
 
 /** The rest of the width shows that another card follows. */
 const CARD_WIDTH_FRACTION = 0.7;
+const MAX_NAME_FONT_SCALE = 1.3;
 
 function NewBenefitCard({ recommendation, width }) {
   const navigation = useNavigation();
@@ -35,7 +36,7 @@ function NewBenefitCard({ recommendation, width }) {
             variant="smallStrong"
             color="onBrand"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
             style={styles.organization}
           >
             {organization.name}

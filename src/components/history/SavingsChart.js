@@ -9,8 +9,10 @@ import { createThemedStyles } from '../ui/theme';
 
 const MAX_BAR_HEIGHT = 84;
 const MIN_BAR_HEIGHT = 3;
+const MAX_TOTAL_FONT_SCALE = 1.4;
+const MAX_AXIS_FONT_SCALE = 1.2;
 
-/** The total of the last 12 months, over one bar a month. `formatTotal` words a number. */
+/** The total of the last 12 months, over one bar a month. `formatTotal` formats a total. */
 export function SavingsChart({ title, total, months, formatTotal }) {
   const styles = useStyles();
   const bestMonth = months.reduce((best, month) => (month.total >= best.total ? month : best));
@@ -23,7 +25,7 @@ export function SavingsChart({ title, total, months, formatTotal }) {
         <AppText variant="label" color="onBrandMuted">
           {title}
         </AppText>
-        <AppText variant="display" color="onBrand" maxFontSizeMultiplier={1.4}>
+        <AppText variant="display" color="onBrand" maxFontSizeMultiplier={MAX_TOTAL_FONT_SCALE}>
           {formatTotal(total)}
         </AppText>
       </View>
@@ -41,7 +43,11 @@ export function SavingsChart({ title, total, months, formatTotal }) {
           return (
             <View key={month.monthStart} style={styles.column}>
               <View style={[styles.bar, month.total > 0 && styles.filledBar, { height }]} />
-              <AppText variant="caption" color="onBrandMuted" maxFontSizeMultiplier={1.2}>
+              <AppText
+                variant="caption"
+                color="onBrandMuted"
+                maxFontSizeMultiplier={MAX_AXIS_FONT_SCALE}
+              >
                 {formatNarrowMonth(month.monthStart)}
               </AppText>
             </View>

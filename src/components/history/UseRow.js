@@ -6,8 +6,8 @@ import { formatMoney } from '../../domain/money';
 import { joinDetails } from '../../text/counts';
 import { formatWeekdayDate } from '../../text/dates';
 import { OrganizationLogo } from '../organizations/OrganizationLogo';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 
 /** @param use An item of `listUses`. */
@@ -30,10 +30,9 @@ export function UseRow({ use, onUndo }) {
           onPress={() => navigation.navigate('PrivilegeDetail', { privilegeId: privilege.id })}
         />
       </View>
-      <Button
-        variant="text"
-        label="Undo"
-        aria-label={`Undo ${privilege.title} on ${dateText}`}
+      <IconButton
+        icon="arrow-undo-outline"
+        label={`Undo ${privilege.title} on ${dateText}`}
         onPress={() => onUndo(use)}
       />
     </Card>
@@ -44,8 +43,8 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: SPACING.sm,
     paddingVertical: 0,
-    paddingRight: SPACING.xs,
   },
   row: { flex: 1 },
 });

@@ -1,15 +1,10 @@
-import { useServices } from '../../services/context';
-import { showToast } from '../../store/toastStore';
+import { useOpenDirections } from '../nearby/useOpenDirections';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
 
 /** A branch with its Directions button, for a `RowGroup`. */
 export function BranchRow({ branch }) {
-  const { map } = useServices();
-  const openDirections = () =>
-    map
-      .openDirections(branch)
-      .catch(() => showToast({ message: "Couldn't open a maps app.", isError: true }));
+  const openDirections = useOpenDirections();
   return (
     <ListRow
       icon="storefront-outline"
@@ -19,7 +14,7 @@ export function BranchRow({ branch }) {
         <IconButton
           icon="navigate-outline"
           label={`Directions to ${branch.name}`}
-          onPress={openDirections}
+          onPress={() => openDirections(branch)}
         />
       }
     />

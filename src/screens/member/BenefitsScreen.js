@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { BenefitList, buildSectionItems } from '../../components/benefits/BenefitList';
+import { BenefitList } from '../../components/benefits/BenefitList';
 import { BenefitsEmptyState } from '../../components/benefits/BenefitsEmptyState';
 import { MissingDatesBanner } from '../../components/benefits/MissingDatesBanner';
 import { NoOrganizationsState } from '../../components/benefits/NoOrganizationsState';
 import { SearchButton } from '../../components/benefits/SearchButton';
+import { buildSectionItems } from '../../components/benefits/SyncedList';
 import { ValueHero } from '../../components/benefits/ValueHero';
 import { ReminderBellButton } from '../../components/reminders/ReminderBellButton';
 import { IconButton } from '../../components/ui/IconButton';
@@ -31,7 +32,7 @@ function listItems(sections) {
     Object.entries(sections).map(([name, benefits]) => ({
       title: SECTION_TITLES[name],
       detail: benefits.length,
-      benefits,
+      rows: benefits,
     })),
   );
 }

@@ -1,7 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { createFakeServices } from '../../../dev/fakes';
+import { pullToRefresh } from '../../../tests/support/pullToRefresh';
 import { pressButton, pressTab, renderApp } from '../../../tests/support/renderApp';
 import {
   createMemberWithPrivileges,
@@ -37,6 +37,20 @@ describe('Benefits', () => {
     await renderApp({ member });
 
     expect(await screen.findByText('2 benefits')).toBeOnTheScreen();
+  });
+
+  test('the hero omits a second currency in which nothing was saved', async () => {
+    const { member, privileges } = await createMemberWithPrivileges(
+      { valueAmount: 1400, currency: 'USD' },
+      { valueAmount: 500, currency: 'JPY' },
+    );
+    await server.recordUse(member, privileges[0], { usageDate: TODAY });
+
+    await renderApp({ member });
+
+    expect(
+      await screen.findByRole('button', { name: /^Saved this year: \D*14\D*History$/ }),
+    ).toBeOnTheScreen();
   });
 
   test('the notice of what ends this week opens Expiring with its "Resets soon" section', async () => {
@@ -79,9 +93,34 @@ describe('Benefits', () => {
     await screen.findByText('First');
     await server.createPrivilege(organization, { title: 'Second' });
 
-    screen.UNSAFE_getByType(RefreshControl).props.onRefresh();
+    pullToRefresh();
 
     expect(await screen.findByText('Second')).toBeOnTheScreen();
+  });
+
+  test('a failed refresh is shown above the cached list', async () => {
+    const { member } = await createMemberWithPrivileges({ title: 'Free drink' });
+    const { network } = await renderApp({ member });
+    await screen.findByText('Free drink');
+    network.failRequests('/catalog', 422, { code: 'invalid_input' });
+
+    pullToRefresh();
+
+    expect(await screen.findByText('This may be out of date')).toBeOnTheScreen();
+    expect(screen.getByText('Free drink')).toBeOnTheScreen();
+  });
+
+  test("a new membership whose catalog fails to load shows the error, not the tab's empty state", async () => {
+    const member = await server.createMember();
+    const { device, network } = await renderApp({ member });
+    await screen.findByText('Add an organization to see your benefits');
+    network.failRequests('/catalog', 422, { code: 'invalid_input' });
+    await server.addMembership(member, await server.createOrganization());
+
+    act(() => device.setForeground(true));
+
+    expect(await screen.findByText("This didn't load")).toBeOnTheScreen();
+    expect(screen.queryByText('Nothing to use right now')).not.toBeOnTheScreen();
   });
 
   test('a failed first load shows Retry, which loads the list', async () => {

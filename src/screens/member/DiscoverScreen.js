@@ -8,7 +8,7 @@ import { RowGroup, SwitchRow } from '../../components/ui/ListRow';
 import { Screen } from '../../components/ui/Screen';
 import { selectByCategory } from '../../domain/benefitSearch';
 import { useBenefits } from '../../queries/benefits';
-import { useUnaddedBenefits } from '../../queries/discovery';
+import { useUnaddedBenefits } from '../../queries/privileges';
 import { CATEGORIES, listOptions } from '../../text/catalogLabels';
 
 const CATEGORY_OPTIONS = listOptions(CATEGORIES);

@@ -3,13 +3,12 @@ import { StyleSheet } from 'react-native';
 
 import { BenefitRow } from '../../components/benefits/BenefitRow';
 import { NoOrganizationsState } from '../../components/benefits/NoOrganizationsState';
+import { buildSectionItems, SyncedList } from '../../components/benefits/SyncedList';
 import { MissedBenefitCard } from '../../components/forYou/MissedBenefitCard';
 import { NewBenefitCarousel } from '../../components/forYou/NewBenefitCarousel';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { List } from '../../components/ui/List';
 import { Screen } from '../../components/ui/Screen';
-import { SectionHeader } from '../../components/ui/SectionHeader';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { SPACING } from '../../constants/spacing';
 import { buildRecommendations, NEW_DAY_COUNT } from '../../domain/recommendations';
@@ -19,10 +18,6 @@ import { useNearbyStore } from '../../store/nearbyStore';
 import { describeReason } from '../../text/recommendations';
 
 const COLLAPSED_UNUSED_COUNT = 3;
-
-function buildSection(header, rows) {
-  return rows.length > 0 ? [{ id: header.title, type: 'header', header }, ...rows] : [];
-}
 
 function listItems({ newItems, unusedItems, expiredItems }, isExpanded, toggleExpanded) {
   const toggleButton = unusedItems.length > COLLAPSED_UNUSED_COUNT && (
@@ -34,23 +29,19 @@ function listItems({ newItems, unusedItems, expiredItems }, isExpanded, toggleEx
     />
   );
   const shownUnusedItems = isExpanded ? unusedItems : unusedItems.slice(0, COLLAPSED_UNUSED_COUNT);
-  return [
-    ...buildSection(
-      { title: 'New', detail: `Last ${NEW_DAY_COUNT} days` },
-      newItems.length > 0 ? [{ id: 'carousel', type: 'carousel', newItems }] : [],
-    ),
-    ...buildSection({ title: 'Unused', trailing: toggleButton }, shownUnusedItems),
-    ...buildSection(
-      { title: 'Recently expired' },
-      expiredItems.map((item) => ({ ...item, type: 'expired' })),
-    ),
-  ];
+  return buildSectionItems([
+    {
+      title: 'New',
+      detail: `Last ${NEW_DAY_COUNT} days`,
+      rows: newItems.length > 0 ? [{ id: 'carousel', type: 'carousel', newItems }] : [],
+    },
+    { title: 'Unused', trailing: toggleButton, rows: shownUnusedItems },
+    { title: 'Recently expired', rows: expiredItems.map((item) => ({ ...item, type: 'expired' })) },
+  ]);
 }
 
-function renderItem({ item }) {
+function renderRow(item) {
   switch (item.type) {
-    case 'header':
-      return <SectionHeader {...item.header} />;
     case 'carousel':
       return <NewBenefitCarousel recommendations={item.newItems} />;
     case 'expired':
@@ -88,13 +79,13 @@ export function ForYouScreen({ navigation }) {
     );
   return (
     <Screen title="For You">
-      <List
+      <SyncedList
         query={query}
         items={
           recommendations &&
           listItems(recommendations, isExpanded, () => setIsExpanded(!isExpanded))
         }
-        renderItem={renderItem}
+        renderRow={renderRow}
         skeleton={<Skeleton hasHero rowCount={3} />}
         emptyState={emptyState}
       />

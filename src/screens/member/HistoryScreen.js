@@ -1,14 +1,13 @@
 import { useMemo, useState } from 'react';
 
+import { buildSectionItems, SyncedList } from '../../components/benefits/SyncedList';
 import { OrganizationTotals } from '../../components/history/OrganizationTotals';
 import { SavingsChart } from '../../components/history/SavingsChart';
 import { UseRow } from '../../components/history/UseRow';
 import { UndoUseSheet } from '../../components/privilegeDetail/UndoUseSheet';
 import { ChipGroup } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { List } from '../../components/ui/List';
 import { Screen } from '../../components/ui/Screen';
-import { SectionHeader } from '../../components/ui/SectionHeader';
 import { Skeleton } from '../../components/ui/Skeleton';
 import { formatMoney } from '../../domain/money';
 import {
@@ -23,15 +22,13 @@ import { formatCount } from '../../text/counts';
 import { formatMonthAndYear } from '../../text/dates';
 
 function listItems(uses) {
-  return groupUsesByMonth(uses).flatMap((month) => [
-    {
-      id: month.monthStart,
-      type: 'header',
+  return buildSectionItems(
+    groupUsesByMonth(uses).map((month) => ({
       title: formatMonthAndYear(month.monthStart),
       detail: formatCount(month.uses.length, 'use'),
-    },
-    ...month.uses,
-  ]);
+      rows: month.uses,
+    })),
+  );
 }
 
 /** Shows one currency at a time, or the number of uses if none has a value. */
@@ -69,18 +66,12 @@ export function HistoryScreen({ navigation }) {
   const uses = useMemo(() => query.data && listUses(query.data.benefits), [query.data]);
   const items = useMemo(() => uses && listItems(uses), [uses]);
 
-  const renderItem = ({ item }) =>
-    item.type === 'header' ? (
-      <SectionHeader title={item.title} detail={item.detail} />
-    ) : (
-      <UseRow use={item} onUndo={setUndoneUse} />
-    );
   return (
     <Screen title="History">
-      <List
+      <SyncedList
         query={query}
         items={items}
-        renderItem={renderItem}
+        renderRow={(use) => <UseRow use={use} onUndo={setUndoneUse} />}
         header={uses?.length > 0 && <HistorySummary uses={uses} />}
         skeleton={<Skeleton hasHero />}
         emptyState={

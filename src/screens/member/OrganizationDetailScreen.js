@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
-import { BenefitList, buildSectionItems } from '../../components/benefits/BenefitList';
+import { BenefitList } from '../../components/benefits/BenefitList';
+import { buildSectionItems } from '../../components/benefits/SyncedList';
 import { useOpenPage } from '../../components/offers/useOpenPage';
 import { BranchPreview } from '../../components/organizations/BranchPreview';
 import { CampaignSection } from '../../components/organizations/CampaignSection';
@@ -33,9 +34,9 @@ function listMemberSections({ membership, benefits }, today) {
   return [
     {
       title: membership.tier ? `Your ${membership.tier} benefits` : 'Your benefits',
-      benefits: usableBenefits,
+      rows: usableBenefits,
     },
-    { title: 'Not active right now', benefits: otherBenefits },
+    { title: 'Not active right now', rows: otherBenefits },
   ];
 }
 
@@ -49,11 +50,11 @@ function useBenefitItems(organization, summary) {
       : [
           {
             title: 'Member benefits',
-            benefits: buildNonMemberBenefits(organization, birthDate, today),
+            rows: buildNonMemberBenefits(organization, birthDate, today),
           },
         ];
     return buildSectionItems(
-      sections.map((section) => ({ ...section, detail: section.benefits.length })),
+      sections.map((section) => ({ ...section, detail: section.rows.length })),
     );
   }, [organization, summary, birthDate, today]);
 }

@@ -1,14 +1,12 @@
 import { useMemo } from 'react';
 
 import { NoOrganizationsState } from '../../components/benefits/NoOrganizationsState';
+import { SyncedList } from '../../components/benefits/SyncedList';
 import { useOpenPage } from '../../components/offers/useOpenPage';
 import { MembershipCard } from '../../components/organizations/MembershipCard';
 import { useMembershipActions } from '../../components/organizations/useMembershipActions';
 import { IconButton } from '../../components/ui/IconButton';
-import { List } from '../../components/ui/List';
-import { QueryState } from '../../components/ui/QueryState';
 import { Screen } from '../../components/ui/Screen';
-import { Skeleton } from '../../components/ui/Skeleton';
 import { summarizeMemberships } from '../../domain/organizations';
 import { useBenefits } from '../../queries/benefits';
 import { useToday } from '../../queries/contexts';
@@ -20,9 +18,8 @@ export function OrganizationsScreen({ navigation }) {
   const { openPage, brokenPageSheet } = useOpenPage();
   const { openMenu, openEdit, openRemove, membershipSheet } = useMembershipActions();
   const summaries = useMemo(() => data && summarizeMemberships(data, today), [data, today]);
-  const isCatalogIncomplete = data && summaries.length < data.memberships.length;
 
-  const renderItem = ({ item: summary }) => (
+  const renderRow = (summary) => (
     <MembershipCard
       summary={summary}
       onOpenMenu={() => openMenu(summary)}
@@ -42,16 +39,11 @@ export function OrganizationsScreen({ navigation }) {
 
   return (
     <Screen title="Organizations" actions={addButton}>
-      <List
+      <SyncedList
         query={query}
         items={summaries}
-        renderItem={renderItem}
-        emptyState={
-          isCatalogIncomplete ? null : <NoOrganizationsState title="No organizations yet" />
-        }
-        footer={
-          isCatalogIncomplete && <QueryState query={query} skeleton={<Skeleton rowCount={1} />} />
-        }
+        renderRow={renderRow}
+        emptyState={<NoOrganizationsState title="No organizations yet" />}
       />
       {membershipSheet}
       {brokenPageSheet}

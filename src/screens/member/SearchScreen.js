@@ -8,7 +8,7 @@ import { SearchField, useDebouncedText } from '../../components/ui/SearchField';
 import { SPACING } from '../../constants/spacing';
 import { searchBenefits } from '../../domain/benefitSearch';
 import { useBenefits } from '../../queries/benefits';
-import { useUnaddedBenefits } from '../../queries/discovery';
+import { useUnaddedBenefits } from '../../queries/privileges';
 
 function SearchResults({ queryText, onClear }) {
   const benefits = useBenefits().data?.benefits;
@@ -47,7 +47,8 @@ export function SearchScreen() {
         style={styles.field}
       />
       {queryText ? (
-        <SearchResults queryText={queryText} onClear={() => setText('')} />
+        // The key resets the scroll offset for each new text.
+        <SearchResults key={queryText} queryText={queryText} onClear={() => setText('')} />
       ) : (
         <ScrollBody>
           <EmptyState

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pullToRefresh } from '../../../tests/support/pullToRefresh';
 import { pressButton, pressTab, renderApp, typeText } from '../../../tests/support/renderApp';
 import {
   createMemberWithPrivileges,
@@ -84,6 +85,21 @@ describe('Search', () => {
     await pressButton(/^Companion fare/);
 
     expect(await screen.findByRole('button', { name: 'Add organization' })).toBeOnTheScreen();
+  });
+
+  test('a failed refresh of the other organizations is shown above their cached results', async () => {
+    const organization = await server.createOrganization({ name: createUniqueName('Tern') });
+    await server.createPrivilege(organization, { title: 'Companion fare' });
+    const { network } = await renderApp({ member: (await createMemberWithPrivileges({})).member });
+    await pressButton('Search');
+    await typeText('Search benefits', organization.name);
+    await screen.findByText('Companion fare');
+    network.failRequests('/privileges', 422, { code: 'invalid_input' });
+
+    pullToRefresh();
+
+    expect(await screen.findByText('This may be out of date')).toBeOnTheScreen();
+    expect(screen.getByText('Companion fare')).toBeOnTheScreen();
   });
 });
 
