@@ -16,16 +16,20 @@ async function readProgress(accountStorage) {
   return record?.formatVersion === FORMAT_VERSION ? record.progress : INITIAL_PROGRESS;
 }
 
-/** Returns `{stepIndex, isFinished}`. It is undefined until read, and is read only if needed. */
+/** Returns `{stepIndex, isFinished}` for this phone, or undefined until it is read. */
 export function useOnboardingProgress() {
   const { accountStorage } = useAccount();
-  const { isOnboarded } = useProfile();
   return useQuery({
     queryKey: PROGRESS_KEY,
     queryFn: () => readProgress(accountStorage),
-    enabled: !isOnboarded,
     staleTime: 'static',
   }).data;
+}
+
+/** True after a sign-in on another phone or a reinstall, where onboarding asks for no permission. */
+export function useIsOnboardedElsewhere() {
+  const { isOnboarded } = useProfile();
+  return useOnboardingProgress()?.isFinished === false && isOnboarded;
 }
 
 export function useUpdateOnboardingProgress() {

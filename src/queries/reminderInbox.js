@@ -28,10 +28,10 @@ function useReadIds() {
     (newIds) => {
       const ids = selectRecentIds([...queryClient.getQueryData(READ_IDS_KEY), ...newIds], today);
       queryClient.setQueryData(READ_IDS_KEY, ids);
-      return accountStorage.writeRecord(READ_IDS_RECORD_NAME, {
-        formatVersion: FORMAT_VERSION,
-        ids,
-      });
+      // A failed write only shows these reminders as unread again at the next start.
+      accountStorage
+        .writeRecord(READ_IDS_RECORD_NAME, { formatVersion: FORMAT_VERSION, ids })
+        .catch(() => {});
     },
     [accountStorage, queryClient, today],
   );

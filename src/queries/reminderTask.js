@@ -7,6 +7,7 @@ import { runWithAccount } from './sharedAccount';
 import { STATES_KEY } from './states';
 import { createBenefitListBuilder } from '../domain/benefits';
 import { getDateInTimeZone } from '../domain/calendarDates';
+import { applyMembershipChanges, applyProfileChanges } from '../domain/dateChanges';
 import { parseReminders, selectValidReminders } from '../domain/reminders';
 import { applyStateChanges } from '../domain/stateChanges';
 
@@ -16,13 +17,13 @@ function readCachedReminders({ queryClient, queue }, timeZone) {
   const resources = keys.map((queryKey) => queryClient.getQueryData(queryKey));
   if (resources.includes(undefined)) return null;
 
-  const [schedule, { birthDate }, memberships, { organizationById }, states] = resources;
-  const { stateByPrivilegeId } = applyStateChanges(states, queue.store.getState().changes);
+  const [schedule, profile, memberships, { organizationById }, states] = resources;
+  const { changes } = queue.store.getState();
   const benefits = createBenefitListBuilder()({
-    memberships,
+    memberships: applyMembershipChanges(memberships, changes),
     organizationById,
-    stateByPrivilegeId,
-    birthDate,
+    stateByPrivilegeId: applyStateChanges(states, changes).stateByPrivilegeId,
+    birthDate: applyProfileChanges(profile, changes).birthDate,
     today: getDateInTimeZone(new Date(), timeZone),
   });
   return selectValidReminders(parseReminders(schedule, timeZone), benefits);

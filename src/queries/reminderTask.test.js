@@ -1,4 +1,6 @@
 import { runReminderTask } from './reminderTask';
+import { runWithAccount } from './sharedAccount';
+import { createStateActions } from './stateActions';
 import { createFakeServices } from '../../dev/fakes';
 import {
   createMemberWithDailyReminders,
@@ -44,6 +46,30 @@ test('the task cancels the reminders of a benefit that was used on another phone
 
   expect(listFireTimes(services)).toEqual([]);
 });
+
+test.each(['birth_date', 'membership_start_date'])(
+  'offline, the task cancels the reminders of a %s whose removal is queued',
+  async (renewAnchor) => {
+    const { member, membership, privileges, appOptions, getDate } = await createReminderMember(
+      {},
+      { renewAnchor, renewPeriod: 'yearly' },
+    );
+    const anchorDate = getDate(-340);
+    await member.client.patch('/me', { birthDate: anchorDate });
+    await member.client.patch(`/memberships/${membership.id}`, { membershipStartDate: anchorDate });
+    const services = await createBackgroundServices(appOptions);
+    await runReminderTask(services);
+    expect(listFireTimes(services)).toHaveLength(1);
+    services.network.setConnected(false);
+    await runWithAccount(services, ({ queue }) =>
+      createStateActions(queue).setAnchorDate({ privilege: privileges[0], membership }, null),
+    );
+
+    await runReminderTask(services);
+
+    expect(listFireTimes(services)).toEqual([]);
+  },
+);
 
 test('offline 30 days later, the task schedules the rest of the cached 90 days', async () => {
   const { appOptions, getTime } = await createMemberWithDailyReminders();

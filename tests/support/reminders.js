@@ -33,10 +33,19 @@ export async function createReminderMember({ hour = 6, ...profileFields }, ...fi
     });
   const privileges = [];
   for (const fields of fieldsList) privileges.push(await addPrivilege(fields));
-  await server.addMembership(member, organization);
+  const membership = await server.addMembership(member, organization);
 
   const appOptions = { member, device: { timeZone } };
-  return { member, organization, privileges, appOptions, addPrivilege, getDate, getTime };
+  return {
+    member,
+    organization,
+    membership,
+    privileges,
+    appOptions,
+    addPrivilege,
+    getDate,
+    getTime,
+  };
 }
 
 /** Creates a member with a renewal on every date: "Treat N" renews N days from today, and weekly. */

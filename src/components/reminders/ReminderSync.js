@@ -5,6 +5,7 @@ import { refetchResources } from '../../queries/accountSync';
 import { useAccount } from '../../queries/contexts';
 import { useNotificationPermission } from '../../queries/notificationPermission';
 import { writeNotifications } from '../../queries/notificationWriter';
+import { useIsOnboardedElsewhere } from '../../queries/onboarding';
 import { useInstallationRegistration, useReminders } from '../../queries/reminders';
 import { useServices } from '../../services/context';
 import { showToast } from '../../store/toastStore';
@@ -12,12 +13,20 @@ import { showToast } from '../../store/toastStore';
 const WRITE_ERROR_MESSAGE =
   "Some reminders couldn't be set. We'll try again next time you open the app.";
 
-function useNotificationMirror() {
+/** Asks once there is something to remind of. A member who declined in onboarding is not asked. */
+function usePermissionRequest(reminders, permissionStatus) {
+  const { notifications } = useServices();
+  const isOnboardedElsewhere = useIsOnboardedElsewhere();
+  const isRequestDue =
+    isOnboardedElsewhere && permissionStatus === 'undetermined' && reminders?.length > 0;
+  useEffect(() => {
+    if (isRequestDue) notifications.requestPermission();
+  }, [isRequestDue, notifications]);
+}
+
+function useNotificationMirror(reminders, permissionStatus) {
   const services = useServices();
   const account = useAccount();
-  const { data: reminders } = useReminders();
-  const { status: permissionStatus } = useNotificationPermission();
-
   useEffect(() => {
     if (!reminders || !permissionStatus) return undefined;
     const rebuildNotifications = () =>
@@ -61,7 +70,10 @@ function useReminderEvents() {
 
 /** Mount it after the member's stack, so that a tap from a cold start finds its screen. */
 export function ReminderSync() {
-  useNotificationMirror();
+  const { data: reminders } = useReminders();
+  const { status: permissionStatus } = useNotificationPermission();
+  usePermissionRequest(reminders, permissionStatus);
+  useNotificationMirror(reminders, permissionStatus);
   useNotificationTaps();
   useReminderEvents();
   useInstallationRegistration();

@@ -11,6 +11,7 @@ import { formatFireTime } from '../../text/reminders';
 
 const MUSEUM_PASS = { title: 'Museum pass', daysLeft: 10, usesPerPeriod: 1 };
 const DENTAL_CHECK = { title: 'Dental check', daysLeft: 10 };
+const UNDETERMINED_OPTIONS = { notifications: { permission: { status: 'undetermined' } } };
 
 async function renderWithReminders(fieldsList, options) {
   const arrangement = await createReminderMember({ reminderLeadDays: [5] }, ...fieldsList);
@@ -122,6 +123,26 @@ test('with notifications denied, the tab counts expiring benefits until they are
 
   await waitForNotifications(notifications, [{ title: 'Ends in 5 days' }]);
   expect(await screen.findByRole('tab', { name: 'Benefits' })).toBeOnTheScreen();
+});
+
+test('on a phone that had no onboarding, the permission is requested and reminders are scheduled', async () => {
+  const { notifications } = await renderWithReminders([MUSEUM_PASS], UNDETERMINED_OPTIONS);
+
+  await waitForNotifications(notifications, [{ title: 'Ends in 5 days' }]);
+
+  expect(notifications.permission.requestCount).toBe(1);
+});
+
+test('after onboarding is skipped on this phone, the permission is not requested', async () => {
+  const { appOptions } = await createReminderMember({ isOnboarded: false }, MUSEUM_PASS);
+  const { notifications } = await renderApp({ ...appOptions, ...UNDETERMINED_OPTIONS });
+
+  await pressButton('Skip');
+  await pressButton('Back');
+  await pressButton(/^Museum pass/);
+
+  await screen.findByText(/^Next: .*Notifications are off$/);
+  expect(notifications.permission.requestCount).toBe(0);
 });
 
 test('a failure to schedule is shown', async () => {
