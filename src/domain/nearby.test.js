@@ -77,6 +77,15 @@ describe('buildClusters', () => {
     expect(buildClusters(branches, viewport)).toEqual([{ branch: branches[0], branchCount: 12 }]);
   });
 
+  test.each([0.001, -0.001])(
+    'a branch at latitude %s joins a close one across the equator',
+    (lat) => {
+      const branches = [lat, -lat].map((degrees, id) => ({ id, lat: degrees, lon: 0 }));
+
+      expect(buildClusters(branches, viewport)).toMatchObject([{ branchCount: 2 }]);
+    },
+  );
+
   test('the selected branch leaves its cluster', () => {
     const clusters = buildClusters(buildBranches(3, 0), viewport, 1);
 

@@ -8,6 +8,7 @@ import { LocationBanner } from '../../components/nearby/LocationBanner';
 import { NearbyResults } from '../../components/nearby/NearbyResults';
 import { OriginPicker } from '../../components/nearby/OriginPicker';
 import { PrivilegeFilterChip } from '../../components/nearby/ResultsHeader';
+import { Button } from '../../components/ui/Button';
 import { RowGroup } from '../../components/ui/ListRow';
 import { ErrorState, QueryState } from '../../components/ui/QueryState';
 import { Screen, ScrollBody } from '../../components/ui/Screen';
@@ -84,7 +85,14 @@ export function NearbyScreen({ navigation, route }) {
       return renderPage(<ErrorState error={CONNECTION_ERROR} onRetry={benefitsQuery.refetch} />);
     }
     if (!benefitsQuery.data) return renderPage(<QueryState query={benefitsQuery} />);
-    if (privilegeId && !filterBenefit) return renderPage(<QueryState query={filterQuery} />);
+    if (privilegeId && !filterBenefit) {
+      return renderPage(
+        <>
+          <QueryState query={filterQuery} />
+          <Button variant="text" label="Show all benefits" onPress={removeFilter} />
+        </>,
+      );
+    }
     if (!hasBenefitSource) {
       return renderPage(
         <NoOrganizationsState title="Add an organization to see what's near you" />,

@@ -11,7 +11,7 @@ import { useNearbyStore } from '../../store/nearbyStore';
 
 /** Old Town (0.8 km) and Airport (30 km) hold "Free refill"; Hillside (3 km) holds "Free parking". */
 async function createThreeBranches() {
-  const { member, organization, privileges } = await createMemberWithPrivileges(
+  const { member, organization, membership, privileges } = await createMemberWithPrivileges(
     { title: 'Free refill', usesPerPeriod: 1 },
     { title: 'Free parking', validTo: getDateFromToday(4) },
   );
@@ -19,7 +19,7 @@ async function createThreeBranches() {
   await createBranchAt(organization, 'Hillside', 3, [parking]);
   await createBranchAt(organization, 'Old Town', 0.8, [refill]);
   await createBranchAt(organization, 'Airport', 30, [refill]);
-  return { member, organization, refill, parking };
+  return { member, organization, membership, refill, parking };
 }
 
 async function openWithThreeBranches(options) {
@@ -196,11 +196,12 @@ describe('empty and failed states', () => {
 
 describe('Show on map', () => {
   async function showRefillOnMap() {
-    const { member } = await createThreeBranches();
-    await renderApp({ member });
+    const { member, membership } = await createThreeBranches();
+    const { network } = await renderApp({ member });
     await pressButton(/^Free refill/);
     await pressButton(/^Show on map/);
     await findBranchRow('Airport');
+    return { member, membership, network };
   }
 
   test("it lists only that privilege's branches, at any distance, nearest first", async () => {
@@ -216,6 +217,18 @@ describe('Show on map', () => {
 
     await findBranchRow('Hillside');
     expect(listBranchNames()).toEqual(['Old Town', 'Hillside']);
+  });
+
+  test('a filter whose privilege no longer loads can be removed', async () => {
+    const { member, membership, network } = await showRefillOnMap();
+    network.failRequests('/privileges/', 404);
+    await member.client.delete(`/memberships/${membership.id}`);
+    network.emitSocketEvent('refetch', { resources: ['memberships', 'catalog'] });
+    await findHeading("This didn't load");
+
+    await pressButton('Show all benefits');
+
+    expect(await findHeading("Add an organization to see what's near you")).toBeOnTheScreen();
   });
 });
 
