@@ -2,7 +2,7 @@ import { useMutation, useMutationState, useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import { useWaitingChanges } from './connection';
-import { useAccount } from './contexts';
+import { useAccount, useToday } from './contexts';
 import {
   changePassword,
   confirmEmail,
@@ -13,6 +13,7 @@ import {
   updateProfile,
 } from '../api/profile';
 import { applyProfileChanges } from '../domain/dateChanges';
+import { useServices } from '../services/context';
 import { showToast } from '../store/toastStore';
 import { describeError } from '../text/errors';
 
@@ -90,8 +91,16 @@ export function useChangePassword() {
   return useAccountRequest(changePassword);
 }
 
-export function useFetchDataExport() {
-  return useAccountRequest(fetchDataExport);
+export function useShareDataExport() {
+  const { sharing } = useServices();
+  const today = useToday();
+  return useAccountRequest(async (client) =>
+    sharing.shareFile({
+      name: `perkbell-data-${today}.json`,
+      mimeType: 'application/json',
+      content: JSON.stringify(await fetchDataExport(client), null, 2),
+    }),
+  );
 }
 
 /** Deletes the account on the server, then signs out and erases its records from the phone. */

@@ -1,4 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { buildNextKeyProps, CurrentPasswordField, EmailField } from './CredentialFields';
@@ -15,6 +16,12 @@ export function PasswordSignInForm({ canResetPassword }) {
   const accountForm = useAccountForm({ email: '', password: '' }, signInWithPassword);
   const { form, submitForm } = accountForm;
   const navigateWithEmail = (name) => navigation.navigate(name, { email: form.getValues('email') });
+
+  // The registration form returns its email, which may turn out to have an account.
+  const { params } = useRoute();
+  useEffect(() => {
+    if (params?.email) form.setValue('email', params.email);
+  }, [form, params]);
 
   return (
     <>

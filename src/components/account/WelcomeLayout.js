@@ -17,12 +17,13 @@ const MAX_COMPACT_WINDOW_HEIGHT = 700;
 /** The height of what follows the last input, down to the submit button's lower edge. */
 const KEYBOARD_CLEARANCE = 160;
 
-/** The navy welcome above a panel of `children`. A short window omits `tagline` to fit the form. */
+/** The navy welcome above a panel of `children`. It omits `tagline` where the form needs the room. */
 export function WelcomeLayout({ headline, tagline, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isCompact = useWindowDimensions().height <= MAX_COMPACT_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale <= MAX_COMPACT_WINDOW_HEIGHT;
   return (
     <BrandGradient end={{ x: 1, y: 0.3 }} style={[styles.screen, { paddingTop: insets.top }]}>
       {isFocused && <StatusBar style="light" />}
@@ -116,6 +117,6 @@ const useStyles = createThemedStyles((colors) => ({
     flexWrap: 'wrap',
     alignContent: 'center',
     justifyContent: 'center',
-    columnGap: SPACING.xs,
+    columnGap: 6,
   },
 }));

@@ -53,6 +53,7 @@ const useStyles = createThemedStyles((colors) => ({
     flexGrow: 1,
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
+    paddingBottom: SPACING.sm,
   },
   picture: {
     flexGrow: 1,

@@ -102,7 +102,12 @@ export function NearbyIllustration() {
         <Tile icon="barbell" color={GREEN} style={[styles.pin, { top: '30%', left: '12%' }]} />
         <Tile icon="film" color={PURPLE} style={[styles.pin, { top: 0, right: '28%' }]} />
       </View>
-      <SampleCard icon="cafe" color={ORANGE} title="300 m away" detail="A free drink every month" />
+      <SampleCard
+        icon="cafe"
+        color={ORANGE}
+        title="0.3 km away"
+        detail="A free drink every month"
+      />
     </View>
   );
 }

@@ -1,37 +1,23 @@
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { EmailRemindersRow } from './EmailRemindersRow';
 import { LeadDaysField } from './LeadDaysField';
 import { hasQuietHours, QuietHoursSheet } from './QuietHoursSheet';
 import { SPACING } from '../../constants/spacing';
+import { useAuthMethods } from '../../queries/auth';
 import { useNotificationPermission } from '../../queries/notificationPermission';
 import { useProfile } from '../../queries/profile';
 import { useShareCalendar } from '../../queries/reminders';
-import { showToast } from '../../store/toastStore';
-import { describeError } from '../../text/errors';
+import { ShareFileRow } from '../settings/ShareFileRow';
 import { ListRow, RowGroup } from '../ui/ListRow';
 import { SectionLabel } from '../ui/SectionHeader';
-import { useColors } from '../ui/theme';
-
-function CalendarRow() {
-  const colors = useColors();
-  const { mutate: shareCalendar, isPending } = useShareCalendar();
-  const showError = (error) => showToast({ message: describeError(error), isError: true });
-  return (
-    <ListRow
-      icon="calendar-outline"
-      title="Add deadlines to my calendar"
-      trailing={isPending ? <ActivityIndicator color={colors.accent} /> : undefined}
-      isDisabled={isPending}
-      aria-busy={isPending}
-      onPress={() => shareCalendar(undefined, { onError: showError })}
-    />
-  );
-}
 
 export function ReminderSettings() {
   const profile = useProfile();
   const { isOff, isBlocked, enableNotifications } = useNotificationPermission();
+  const canSendEmail = useAuthMethods()?.emailReminders;
+  const calendarShare = useShareCalendar();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
@@ -54,7 +40,13 @@ export function ReminderSettings() {
           subtitle={hasQuietHours(profile) ? `${profile.quietStart} – ${profile.quietEnd}` : 'Off'}
           onPress={() => setIsSheetOpen(true)}
         />
-        <CalendarRow />
+        {canSendEmail && profile.email && <EmailRemindersRow />}
+        <ShareFileRow
+          icon="calendar-outline"
+          title="Add deadlines to my calendar"
+          mutation={calendarShare}
+          failureMessage="Your deadlines weren't added."
+        />
       </RowGroup>
       {isSheetOpen && <QuietHoursSheet onClose={() => setIsSheetOpen(false)} />}
     </>

@@ -135,7 +135,7 @@ describe('the settings', () => {
   });
 
   test('allowing notifications schedules the reminders', async () => {
-    const notifications = { permission: { status: 'undetermined' } };
+    const notifications = { permission: { status: 'denied' } };
     const { services, getTime } = await openSettings({}, { notifications });
 
     await pressButton(/^Turn on notifications/);
@@ -174,6 +174,6 @@ describe('the settings', () => {
 
     await pressButton('Add deadlines to my calendar');
 
-    expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+    expect(await screen.findByText(/weren't added. Needs connection/)).toBeOnTheScreen();
   });
 });

@@ -9,6 +9,8 @@ import { Icon } from '../ui/Icon';
 import { createThemedStyles } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
+const MAX_HERO_FONT_SCALE = 1.4;
+
 export function ProfileHero({ onPress }) {
   const styles = useStyles();
   const { displayName, email, phone } = useProfile();
@@ -29,10 +31,20 @@ export function ProfileHero({ onPress }) {
           )}
         </View>
         <View style={styles.texts}>
-          <AppText variant="header" color="onBrand" numberOfLines={2}>
+          <AppText
+            variant="header"
+            color="onBrand"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}
+          >
             {displayName ?? 'Your account'}
           </AppText>
-          <AppText variant="small" color="onBrandMuted" numberOfLines={1}>
+          <AppText
+            variant="small"
+            color="onBrandMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_HERO_FONT_SCALE}
+          >
             {identifier}
           </AppText>
         </View>

@@ -22,7 +22,11 @@ export function RegisterScreen({ navigation, route }) {
       <EmailField control={form.control} {...buildNextKeyProps(form, 'password')} />
       <NewPasswordField control={form.control} onSubmitEditing={submitForm} />
       <SubmitButton accountForm={accountForm} label="Create account" />
-      <PromptLink prompt="Have an account?" label="Sign in" onPress={() => navigation.goBack()} />
+      <PromptLink
+        prompt="Have an account?"
+        label="Sign in"
+        onPress={() => navigation.popTo('SignIn', { email: form.getValues('email') })}
+      />
     </WelcomeLayout>
   );
 }

@@ -133,6 +133,18 @@ describe('registration', () => {
     expect(await screen.findByText(/already has an account/)).toBeOnTheScreen();
   });
 
+  test('the link to sign in keeps the typed email', async () => {
+    await renderApp();
+    await pressButton('New here? Create an account');
+    await screen.findByText('Create account');
+    await typeText('Email', 'ada@example.com');
+
+    await pressButton('Have an account? Sign in');
+
+    await findSignInButton();
+    expect(screen.getByDisplayValue('ada@example.com')).toBeOnTheScreen();
+  });
+
   test('a short password is refused with the minimum length', async () => {
     await renderApp();
 

@@ -10,19 +10,24 @@ import { ListRow, RowGroup } from '../../components/ui/ListRow';
 import { TYPICAL_BIRTH_DATE } from '../../domain/calendarDates';
 import { useToday } from '../../queries/contexts';
 import { useProfile, useSaveProfile } from '../../queries/profile';
+import { useStateActions } from '../../queries/stateActions';
 import { showToast } from '../../store/toastStore';
 
 const NAME_LIMITS = getFieldLimits('ProfileUpdateInput', 'displayName');
+const BIRTHDAY_TARGET = { privilege: { title: 'Birthday', renewAnchor: 'birth_date' } };
 
 export function AccountScreen({ navigation }) {
   const today = useToday();
   const { displayName, birthDate, email, phone } = useProfile();
   const { mutateAsync: saveProfile } = useSaveProfile();
+  const { setAnchorDate } = useStateActions();
   const [initialValues] = useState({ displayName: displayName ?? '', birthDate });
   const accountForm = useAccountForm(initialValues, async (values) => {
     // An untouched field is left out, so that it cannot undo a change from another phone.
-    const changes = Object.entries(values).filter(([name, value]) => value !== initialValues[name]);
-    await saveProfile(Object.fromEntries(changes));
+    const isChanged = (name) => values[name] !== initialValues[name];
+    if (isChanged('displayName')) await saveProfile({ displayName: values.displayName });
+    // A birthday that is still in the queue would overwrite one that is sent directly.
+    if (isChanged('birthDate')) await setAnchorDate(BIRTHDAY_TARGET, values.birthDate);
     showToast({ message: 'Your details are saved.' });
     if (navigation.isFocused()) navigation.goBack();
   });

@@ -2,22 +2,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { ReminderSettings } from '../../components/reminders/ReminderSettings';
 import { DeleteDataRow } from '../../components/settings/DeleteDataRow';
-import { EmailRemindersCard } from '../../components/settings/EmailRemindersCard';
-import { ExportDataRow } from '../../components/settings/ExportDataRow';
 import { ProfileHero } from '../../components/settings/ProfileHero';
+import { ShareFileRow } from '../../components/settings/ShareFileRow';
 import { SignOutButton } from '../../components/settings/SignOutButton';
 import { AppText } from '../../components/ui/AppText';
 import { ListRow, RowGroup, SwitchRow } from '../../components/ui/ListRow';
 import { Screen, ScrollBody } from '../../components/ui/Screen';
 import { SectionLabel } from '../../components/ui/SectionHeader';
 import { SPACING } from '../../constants/spacing';
-import { useProfile, useUpdateProfile } from '../../queries/profile';
+import { useProfile, useShareDataExport, useUpdateProfile } from '../../queries/profile';
 import { useServices } from '../../services/context';
 
 export function SettingsScreen({ navigation }) {
   const { device } = useServices();
   const { role, locationEnabled } = useProfile();
   const profileUpdate = useUpdateProfile();
+  const dataExportShare = useShareDataExport();
   return (
     <Screen title="Settings">
       <ScrollBody>
@@ -32,7 +32,6 @@ export function SettingsScreen({ navigation }) {
           </RowGroup>
         )}
         <ReminderSettings />
-        <EmailRemindersCard />
         <SectionLabel style={styles.sectionLabel}>Privacy</SectionLabel>
         <RowGroup>
           <SwitchRow
@@ -42,7 +41,12 @@ export function SettingsScreen({ navigation }) {
             value={locationEnabled}
             onValueChange={(isEnabled) => profileUpdate.mutate({ locationEnabled: isEnabled })}
           />
-          <ExportDataRow />
+          <ShareFileRow
+            icon="download-outline"
+            title="Export my data"
+            mutation={dataExportShare}
+            failureMessage="Your data wasn't exported."
+          />
           <DeleteDataRow />
         </RowGroup>
         <SignOutButton />
@@ -51,7 +55,7 @@ export function SettingsScreen({ navigation }) {
             Perkbell {device.appVersion}
           </AppText>
           <AppText variant="caption" color="muted" align="center">
-            City data from GeoNames (geonames.org), CC BY 4.0
+            City data from GeoNames (geonames.org), CC&nbsp;BY&nbsp;4.0
           </AppText>
         </View>
       </ScrollBody>

@@ -126,6 +126,21 @@ describe('account', () => {
     await waitForServerProfile(member, { birthDate: null });
   });
 
+  test('of two birthdays that are saved offline, the later one reaches the server', async () => {
+    const { member, network } = await openAccount();
+    network.setConnected(false);
+    await pickValue('Birthday', '1990-03-31');
+    await pressButton('Save');
+    await pressButton(/^Account,/);
+    await pickValue('Birthday', '1991-04-01');
+    await pressButton('Save');
+    await screen.findByText('Export my data');
+
+    network.setConnected(true);
+
+    await waitForServerProfile(member, { birthDate: '1991-04-01' });
+  });
+
   test('a save that failed offline keeps the name, and Back asks first', async () => {
     const { network } = await openAccount();
     network.setConnected(false);

@@ -122,6 +122,17 @@ module.exports = [
       await pressButtons('Back', 'Settings', 'Sign out')(phone);
     },
   },
+  {
+    name: 'settings-account-offline',
+    login: createMember(),
+    async run(phone) {
+      await pressButtons('Settings', /^Account,/)(phone);
+      await phone.setConnected(false);
+      await phone.typeText('Name', 'Ada');
+      await phone.pressButton('Save');
+      await phone.waitForText('Needs connection');
+    },
+  },
   { name: 'settings-delete', login, run: pressButtons('Settings', 'Delete my data') },
   { name: 'settings-account', login, run: pressButtons('Settings', /^Account,/) },
   {

@@ -1,20 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useAuthMethods } from '../../queries/auth';
 import { useProfile, useRequestEmailConfirmation, useUpdateProfile } from '../../queries/profile';
 import { showToast } from '../../store/toastStore';
 import { ACCOUNT_MESSAGE_BY_CODE } from '../../text/accountErrors';
 import { describeError } from '../../text/errors';
-import { RowGroup, SwitchRow } from '../ui/ListRow';
+import { SwitchRow } from '../ui/ListRow';
 
-/** Renders only for an account with an email, on a server that sends mail. */
-export function EmailRemindersCard() {
+export function EmailRemindersRow() {
   const navigation = useNavigation();
-  const methods = useAuthMethods();
-  const { email, isEmailConfirmed, emailRemindersEnabled } = useProfile();
+  const { isEmailConfirmed, emailRemindersEnabled } = useProfile();
   const profileUpdate = useUpdateProfile();
   const confirmationRequest = useRequestEmailConfirmation();
-  if (!email || !methods?.emailReminders) return null;
 
   function setEmailReminders(isEnabled) {
     if (!isEnabled || isEmailConfirmed) {
@@ -29,15 +25,13 @@ export function EmailRemindersCard() {
   }
 
   return (
-    <RowGroup>
-      <SwitchRow
-        icon="mail-outline"
-        title="Email reminders"
-        subtitle="One email a day at most"
-        value={emailRemindersEnabled || confirmationRequest.isPending}
-        isDisabled={confirmationRequest.isPending}
-        onValueChange={setEmailReminders}
-      />
-    </RowGroup>
+    <SwitchRow
+      icon="mail-outline"
+      title="Email reminders"
+      subtitle="One email a day at most"
+      value={emailRemindersEnabled || confirmationRequest.isPending}
+      isDisabled={confirmationRequest.isPending}
+      onValueChange={setEmailReminders}
+    />
   );
 }
