@@ -17,7 +17,7 @@ export function App({ services }) {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <ServicesContext value={services}>
-            <ErrorBoundary>
+            <ErrorBoundary onError={services.splashScreen.hideSplashScreen}>
               <TodayProvider>
                 <SessionProvider>
                   <RootNavigator />

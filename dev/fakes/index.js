@@ -9,6 +9,7 @@ import { createFakeMap } from './map';
 import { createFakeNetwork } from './network';
 import { createFakeNotifications } from './notifications';
 import { createFakeSharing } from './sharing';
+import { createFakeSplashScreen } from './splashScreen';
 import { createFakeStorage } from './storage';
 
 /**
@@ -31,5 +32,6 @@ export function createFakeServices(apiUrl, options = {}) {
     network: createFakeNetwork(options.network),
     notifications: createFakeNotifications(options.notifications),
     sharing: createFakeSharing(),
+    splashScreen: createFakeSplashScreen(),
   };
 }

@@ -1,4 +1,3 @@
-import { PortalProvider } from '@gorhom/portal';
 import {
   DarkTheme,
   DefaultTheme,
@@ -11,8 +10,10 @@ import { useColorScheme } from 'react-native';
 import { AuthNavigator } from './AuthNavigator';
 import { MemberNavigator } from './MemberNavigator';
 import { useDeepLinks } from './useDeepLinks';
+import { SheetHost } from '../components/ui/SheetHost';
 import { useColors } from '../components/ui/theme';
 import { useAccount } from '../queries/contexts';
+import { useServices } from '../services/context';
 
 function useNavigationTheme() {
   const colors = useColors();
@@ -23,17 +24,24 @@ function useNavigationTheme() {
 /** Chooses the navigator from the session. */
 export function RootNavigator() {
   const account = useAccount();
+  const { splashScreen } = useServices();
   const navigationRef = useNavigationContainerRef();
   const handleStateChange = useDeepLinks(navigationRef);
+
+  function handleReady() {
+    handleStateChange();
+    splashScreen.hideSplashScreen();
+  }
+
   return (
     <NavigationContainer
       ref={navigationRef}
       theme={useNavigationTheme()}
-      onReady={handleStateChange}
+      onReady={handleReady}
       onStateChange={handleStateChange}
     >
       <StatusBar style="auto" />
-      <PortalProvider>{account ? <MemberNavigator /> : <AuthNavigator />}</PortalProvider>
+      <SheetHost>{account ? <MemberNavigator /> : <AuthNavigator />}</SheetHost>
     </NavigationContainer>
   );
 }

@@ -11,6 +11,7 @@ import { map } from './map';
 import { network } from './network';
 import { notifications } from './notifications';
 import { sharing } from './sharing';
+import { splashScreen } from './splashScreen';
 
 /** Returns the app's adapters for the phone. Only an entry point imports this module. */
 export function createPhoneServices(apiUrl) {
@@ -28,5 +29,6 @@ export function createPhoneServices(apiUrl) {
     network,
     notifications,
     sharing,
+    splashScreen,
   };
 }

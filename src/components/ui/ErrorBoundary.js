@@ -28,6 +28,10 @@ export class ErrorBoundary extends Component {
     return { hasError: true };
   }
 
+  componentDidCatch() {
+    this.props.onError?.();
+  }
+
   render() {
     if (!this.state.hasError) return this.props.children;
     return <CrashNotice onRestart={() => this.setState({ hasError: false })} />;
