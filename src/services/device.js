@@ -1,12 +1,13 @@
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getLocales } from 'expo-localization';
 import { AppState, Linking } from 'react-native';
 
 export const device = {
   appVersion: Constants.expoConfig.version,
   generateId: randomUUID,
-  getTimeZone: () => getCalendars()[0].timeZone,
+  // Hermes can reject the system's name for a zone, such as Asia/Kolkata, until it has read it itself.
+  getTimeZone: () => new Intl.DateTimeFormat().resolvedOptions().timeZone,
   /** Returns an ISO 3166 country code, or null. */
   getRegionCode: () => getLocales()[0].regionCode,
   openSystemSettings: () => Linking.openSettings(),
