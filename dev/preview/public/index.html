@@ -23,6 +23,10 @@
       textarea:focus {
         outline: none;
       }
+      /* A multiline input grows with its text on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       /* react-native-web ignores `thumbColor` while a switch is on. */
       div:has(> input[role='switch']) > div:nth-child(2) {
         background-color: white !important;

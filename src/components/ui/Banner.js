@@ -16,7 +16,7 @@ export function Banner({ tone = 'warning', icon, title, message, onPress, childr
   const Container = onPress ? Touchable : View;
   const containerProps = onPress
     ? { onPress, label: [title, message].filter(Boolean).join('. ') }
-    : { role: tone === 'urgent' ? 'alert' : undefined, 'aria-live': 'polite' };
+    : { role: tone === 'urgent' ? 'alert' : undefined };
 
   return (
     <Container style={[styles.banner, surface]} {...containerProps}>

@@ -2,12 +2,14 @@ import { View } from 'react-native';
 
 import { AppText } from './AppText';
 import { createThemedStyles } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 import { RADIUS } from '../../constants/radius';
 import { SPACING } from '../../constants/spacing';
 
 /** Puts `label` above a control, and `error`, or else `hint`, below it. */
 export function Field({ label, hint, error, style, children }) {
   const styles = useFieldStyles();
+  useAnnouncement(error && [label, error].filter(Boolean).join(': '));
   return (
     <View style={[styles.field, style]}>
       {label && (
@@ -17,7 +19,7 @@ export function Field({ label, hint, error, style, children }) {
       )}
       {children}
       {error ? (
-        <AppText role="alert" aria-live="polite" variant="caption" color="urgent">
+        <AppText role="alert" variant="caption" color="urgent">
           {error}
         </AppText>
       ) : null}

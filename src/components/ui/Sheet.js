@@ -1,29 +1,64 @@
-import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { Portal } from '@gorhom/portal';
-import { createContext, useEffect, useEffectEvent } from 'react';
-import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
-import Animated, { FadeOut } from 'react-native-reanimated';
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetHandle,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { createContext, use, useEffect, useEffectEvent } from 'react';
+import { BackHandler, Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
+import { SheetLayer } from './SheetHost';
 import { createThemedStyles } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 import { RADIUS } from '../../constants/radius';
 import { SPACING } from '../../constants/spacing';
 
-export const InsideSheetContext = createContext(false);
+/** The library labels its parts as controls that a screen reader cannot operate. Close replaces them. */
+const DECORATIVE_PROPS = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
+
+const CloseSheetContext = createContext(null);
+
+export function useIsInsideSheet() {
+  return use(CloseSheetContext) !== null;
+}
+
+function Backdrop(backdropProps) {
+  return (
+    <BottomSheetBackdrop
+      {...backdropProps}
+      {...DECORATIVE_PROPS}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      // Stays at snap point 0, because `onClose` may ask first.
+      pressBehavior={0}
+      onPress={use(CloseSheetContext)}
+    />
+  );
+}
+
+function Background({ style }) {
+  return <View style={[style, useSheetStyles().background]} />;
+}
+
+function Handle(handleProps) {
+  return <BottomSheetHandle {...handleProps} {...DECORATIVE_PROPS} accessibilityHint={null} />;
+}
 
 /**
  * A bottom sheet that is open for as long as it is mounted. `onClose` has to unmount it, or ask
  * first; `hasUnsavedInput` turns off the swipe that would close it without that question.
  *
  * The content renders in a portal above the navigator, so pass it what it needs of the screen.
+ * Props arrive there one render late, which moves the caret: keep an input's state in the content.
  */
 export function Sheet({ title, subtitle, leading, hasUnsavedInput = false, onClose, children }) {
   const styles = useSheetStyles();
   const insets = useSafeAreaInsets();
   const { height: windowHeight } = useWindowDimensions();
   const requestClose = useEffectEvent(onClose);
+  useAnnouncement(title);
 
   useEffect(() => {
     Keyboard.dismiss();
@@ -34,35 +69,24 @@ export function Sheet({ title, subtitle, leading, hasUnsavedInput = false, onClo
     return () => subscription.remove();
   }, []);
 
-  const renderBackdrop = (props) => (
-    <BottomSheetBackdrop
-      {...props}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      pressBehavior={0}
-      onPress={onClose}
-      accessible={false}
-    />
-  );
-
   return (
-    <Portal>
-      <Animated.View exiting={FadeOut.duration(150)} style={StyleSheet.absoluteFill}>
+    <SheetLayer>
+      <CloseSheetContext value={onClose}>
         <BottomSheet
-          accessible={false}
+          {...DECORATIVE_PROPS}
           topInset={insets.top}
           maxDynamicContentSize={windowHeight - insets.top - SPACING.xxl}
           enablePanDownToClose={!hasUnsavedInput}
           keyboardBlurBehavior="restore"
-          backdropComponent={renderBackdrop}
-          backgroundStyle={styles.background}
+          backdropComponent={Backdrop}
+          backgroundComponent={Background}
+          handleComponent={Handle}
           handleIndicatorStyle={styles.handle}
           onClose={onClose}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">
             <View
               role="dialog"
-              aria-modal
               aria-label={title}
               onAccessibilityEscape={onClose}
               style={[styles.content, { paddingBottom: insets.bottom + SPACING.lg }]}
@@ -87,12 +111,12 @@ export function Sheet({ title, subtitle, leading, hasUnsavedInput = false, onClo
                   style={styles.closeButton}
                 />
               </View>
-              <InsideSheetContext value>{children}</InsideSheetContext>
+              {children}
             </View>
           </BottomSheetScrollView>
         </BottomSheet>
-      </Animated.View>
-    </Portal>
+      </CloseSheetContext>
+    </SheetLayer>
   );
 }
 

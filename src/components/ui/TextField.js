@@ -1,16 +1,17 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use, useState } from 'react';
+import { useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Field, useFieldStyles } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { InsideSheetContext } from './Sheet';
+import { useIsInsideSheet } from './Sheet';
 import { createThemedStyles, useColors } from './theme';
 import { SPACING } from '../../constants/spacing';
 import { MAX_FONT_SCALE } from '../../constants/typography';
 
+const LINE_BREAKS = /[\r\n]+/g;
 const WRAPPING_PROPS = { multiline: true, submitBehavior: 'blurAndSubmit', scrollEnabled: false };
 
 /**
@@ -28,6 +29,7 @@ export function TextField({
   isPassword = false,
   isWrapping = false,
   style,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
@@ -37,7 +39,7 @@ export function TextField({
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const Input = use(InsideSheetContext) ? BottomSheetTextInput : TextInput;
+  const Input = useIsInsideSheet() ? BottomSheetTextInput : TextInput;
 
   return (
     <Field label={label} hint={hint} error={error} style={style}>
@@ -55,6 +57,9 @@ export function TextField({
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           secureTextEntry={isPassword && !isRevealed}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
+          onChangeText={(text) =>
+            onChangeText?.(isWrapping ? text.replace(LINE_BREAKS, ' ') : text)
+          }
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

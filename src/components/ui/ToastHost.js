@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeInDown, ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -20,6 +21,7 @@ export function ToastHost() {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { toast, footerHeight } = useToastStore();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -30,13 +32,11 @@ export function ToastHost() {
 
   if (!toast) return null;
   const { message, isError, action } = toast;
+  const coveredHeight = Math.max(insets.bottom + TAB_BAR_HEIGHT, keyboardHeight + footerHeight);
   return (
     <Animated.View
       entering={FadeInDown}
-      style={[
-        styles.toast,
-        { bottom: Math.max(insets.bottom + TAB_BAR_HEIGHT, footerHeight) + SPACING.md },
-      ]}
+      style={[styles.toast, { bottom: coveredHeight + SPACING.md }]}
     >
       <Animated.View key={message} entering={ZoomIn.delay(120)}>
         <Icon
