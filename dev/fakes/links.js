@@ -1,8 +1,20 @@
-import { createLinkBuffer } from '../../src/services/linkBuffer';
-
-/** `initialUrl` is the link that launched the app. */
+/** `initialUrl` is the link that launched the app. The latest link waits for a subscriber. */
 export function createFakeLinks({ initialUrl = null } = {}) {
-  const { receiveUrl, subscribeToLinks } = createLinkBuffer();
-  receiveUrl(initialUrl);
-  return { subscribeToLinks, openLink: receiveUrl };
+  let pendingUrl = initialUrl;
+  let subscriber = null;
+
+  function openLink(url) {
+    pendingUrl = subscriber ? null : url;
+    subscriber?.(url);
+  }
+
+  return {
+    subscribeToLinks(listener) {
+      subscriber = listener;
+      if (pendingUrl) openLink(pendingUrl);
+      return () => void (subscriber = null);
+    },
+
+    openLink,
+  };
 }
