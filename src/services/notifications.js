@@ -27,16 +27,15 @@ async function createChannel() {
   });
 }
 
-/** On Android the member can turn off the channel and leave the app's permission granted. */
-async function isChannelDisabled() {
-  if (Platform.OS !== 'android') return false;
-  const channel = await Notifications.getNotificationChannelAsync(REMINDER_CHANNEL_ID);
-  return channel?.importance === Notifications.AndroidImportance.NONE;
-}
-
 async function getPermission() {
   const status = readPermissionStatus(await Notifications.getPermissionsAsync());
-  return status === 'granted' && (await isChannelDisabled()) ? 'blocked' : status;
+  if (Platform.OS !== 'android') return status;
+  const channel = await Notifications.getNotificationChannelAsync(REMINDER_CHANNEL_ID);
+  // Android 13 reports `denied` before the first request too. That request creates the channel.
+  if (status === 'denied' && !channel) return 'undetermined';
+  // The member can turn off the channel and leave the app's permission granted.
+  const isChannelOff = channel?.importance === Notifications.AndroidImportance.NONE;
+  return status === 'granted' && isChannelOff ? 'blocked' : status;
 }
 
 /** The tap that starts the app can arrive both as the last response and as an event. */

@@ -61,6 +61,16 @@ test('on Android, a channel that is turned off counts as blocked', async () => {
   expect(await notifications.getPermission()).toBe('blocked');
 });
 
+test.each([
+  ['before the first request', 'undetermined', null],
+  ['after a request', 'denied', { importance: 6 }],
+])('on Android, a denied permission %s counts as %s', async (_name, expectedStatus, channel) => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  Notifications.getPermissionsAsync.mockResolvedValue({ status: 'denied', canAskAgain: true });
+  Notifications.getNotificationChannelAsync.mockResolvedValue(channel);
+  expect(await notifications.getPermission()).toBe(expectedStatus);
+});
+
 test('a permission request is reported to the subscribers', async () => {
   const listener = jest.fn();
   const unsubscribe = notifications.subscribeToPermissionRequests(listener);
