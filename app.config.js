@@ -1,13 +1,49 @@
 const path = require('node:path');
 
-const { withEntitlementsPlist } = require('expo/config-plugins');
+const { withEntitlementsPlist, withInfoPlist } = require('expo/config-plugins');
 
 const BRAND_COLOR = '#0B2253';
+
+/** Libraries merge these into the Android manifest for features that the app does not use. */
+const BLOCKED_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_EXTERNAL_STORAGE',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // The launchers' icon badges, from expo-notifications.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
 
 /** expo-notifications asks for remote push, which local notifications do not need. */
 function withoutPushEntitlement(config) {
   return withEntitlementsPlist(config, (modConfig) => {
     delete modConfig.modResults['aps-environment'];
+    return modConfig;
+  });
+}
+
+/** expo-task-manager adds the fetch mode, and the reminder task runs in the processing mode. */
+function withoutBackgroundFetch(config) {
+  return withInfoPlist(config, (modConfig) => {
+    const { modResults } = modConfig;
+    modResults.UIBackgroundModes = modResults.UIBackgroundModes.filter((mode) => mode !== 'fetch');
     return modConfig;
   });
 }
@@ -40,19 +76,17 @@ function buildConfig(rootPath) {
         monochromeImage: `${rootPath}/assets/adaptive-icon.png`,
         backgroundColor: BRAND_COLOR,
       },
-      blockedPermissions: [
-        'android.permission.READ_EXTERNAL_STORAGE',
-        'android.permission.SYSTEM_ALERT_WINDOW',
-        'android.permission.WRITE_EXTERNAL_STORAGE',
-      ],
+      blockedPermissions: BLOCKED_PERMISSIONS,
     },
     extra: { hasAndroidMapsKey: Boolean(googleMapsApiKey) },
     plugins: [
-      // First in the list, so that it runs last.
+      // First in the list, so that they run last.
       withoutPushEntitlement,
+      withoutBackgroundFetch,
       '@react-native-community/datetimepicker',
       'expo-background-task',
-      'expo-localization',
+      // The text is English only, so a right-to-left system language must not mirror the layout.
+      ['expo-localization', { supportsRTL: false }],
       [
         'expo-image-picker',
         {
