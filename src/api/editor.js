@@ -1,8 +1,9 @@
 /** `resource` is "organizations", "campaigns", "privileges" or "branches". */
+import { postFile } from './files';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
-const UPLOAD_TIMEOUT_MILLISECONDS = 60_000;
+const LOGO_TIMEOUT_MILLISECONDS = 60_000;
 
 /** @param {{q?: string, orgId?: string, status?: string, cursor?: string}} params */
 export const fetchEditorRows = (client, resource, params) =>
@@ -10,6 +11,7 @@ export const fetchEditorRows = (client, resource, params) =>
 
 export const fetchEditorRow = (client, resource, id) => client.get(`/editor/${resource}/${id}`);
 
+/** Rejects with the code `duplicate_id` if a row with `body.id` exists. */
 export const createEditorRow = (client, resource, body) => client.post(`/editor/${resource}`, body);
 
 /** @param body The changed fields, and the `version` of the row that the editor read. */
@@ -19,15 +21,9 @@ export const updateEditorRow = (client, resource, id, body) =>
 /** @returns {Promise<Schemas['ChangePageOutput']>} */
 export const fetchRowChanges = (client, params) => client.get('/editor/changes', { params });
 
-/** @returns {Promise<Schemas['ReviewPageOutput']>} */
-export const fetchReviewItems = (client, params) => client.get('/editor/review', { params });
-
 /**
  * @param file The result of `filePicker.pickImage`.
  * @returns {Promise<Schemas['LogoOutput']>}
  */
-export function uploadLogo(client, file) {
-  const body = new FormData();
-  body.append('file', file.formPart);
-  return client.postForm('/editor/logos', body, { timeout: UPLOAD_TIMEOUT_MILLISECONDS });
-}
+export const uploadLogo = (client, file) =>
+  postFile(client, '/editor/logos', file, { timeout: LOGO_TIMEOUT_MILLISECONDS });

@@ -1,18 +1,7 @@
 /** `resource` is "branches" or "privileges", and `file` comes from `filePicker.pickSpreadsheet`. */
+import { FILE_TIMEOUT_MILLISECONDS, postFile } from './files';
 
 /** @typedef {import('./schema').components['schemas']} Schemas */
-
-/** Covers the transfer of the largest file on a mobile connection, and its processing. */
-const FILE_TIMEOUT_MILLISECONDS = 300_000;
-
-function postFile(client, url, file, fields = {}) {
-  const body = new FormData();
-  for (const [name, value] of Object.entries(fields)) {
-    if (value !== undefined) body.append(name, String(value));
-  }
-  body.append('file', file.formPart);
-  return client.postForm(url, body, { timeout: FILE_TIMEOUT_MILLISECONDS });
-}
 
 /**
  * @param {{orgId: string, dryRun: boolean, columnMapping?: object, dateOrder?: string}} fields
@@ -20,8 +9,7 @@ function postFile(client, url, file, fields = {}) {
  */
 export const importFile = (client, resource, file, { columnMapping, ...fields }) =>
   postFile(client, `/editor/imports/${resource}`, file, {
-    ...fields,
-    columnMapping: JSON.stringify(columnMapping),
+    fields: { ...fields, columnMapping: JSON.stringify(columnMapping) },
   });
 
 /** @returns {Promise<Schemas['ImportColumnsOutput']>} */

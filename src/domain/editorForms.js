@@ -124,7 +124,7 @@ export const EDITOR_FORMS = {
 };
 
 /** Returns the entries of `fields` that differ from those of `baseFields`. */
-export function selectChangedFields(baseFields, fields) {
+function selectChangedFields(baseFields, fields) {
   return Object.fromEntries(
     Object.entries(fields).filter(
       ([name, value]) => JSON.stringify(value) !== JSON.stringify(baseFields[name]),
@@ -132,11 +132,10 @@ export function selectChangedFields(baseFields, fields) {
   );
 }
 
-/** Returns the fields of a new row, or the `id`, `version` and changed fields of `savedRow`. */
-export function buildSaveRequest(resource, values, savedRow) {
+/** Returns the `id`, the `version` and the changed fields of `savedRow`. */
+export function buildUpdateRequest(resource, values, savedRow) {
   const { buildValues, buildBody } = EDITOR_FORMS[resource];
   const body = buildBody(values, savedRow);
-  if (!savedRow) return body;
   const savedBody = buildBody(buildValues(savedRow), savedRow);
   return { id: savedRow.id, version: savedRow.version, ...selectChangedFields(savedBody, body) };
 }
@@ -152,6 +151,21 @@ export function compareEdits(resource, values, savedRow, latestRow) {
     (name) => name in otherEdits,
   );
   return { edits, conflictingNames };
+}
+
+/**
+ * `compareEdits` for a `row` that the form created without getting the response. `changes` are
+ * those that were made to it since.
+ */
+export function compareCreatedRow(resource, values, row, changes) {
+  const edits = selectChangedFields(EDITOR_FORMS[resource].buildValues(row), values);
+  // Publishing sets this date if it is empty, which is not an edit to undo.
+  if (edits.verificationDate === null) delete edits.verificationDate;
+  const changedNames = changes.flatMap((change) => change.fieldNames);
+  return {
+    edits,
+    conflictingNames: Object.keys(edits).filter((name) => changedNames.includes(name)),
+  };
 }
 
 /** A row returns as a draft unless it is known to have been published, so that no draft leaks. */

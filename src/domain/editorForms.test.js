@@ -1,4 +1,10 @@
-import { buildSaveRequest, compareEdits, EDITOR_FORMS, selectRestoredStatus } from './editorForms';
+import {
+  buildUpdateRequest,
+  compareCreatedRow,
+  compareEdits,
+  EDITOR_FORMS,
+  selectRestoredStatus,
+} from './editorForms';
 
 const ORGANIZATION = { id: 'o1', version: 3, name: 'Larkfield', tiers: ['Silver', 'Gold'] };
 const PRIVILEGE = {
@@ -13,10 +19,14 @@ const PRIVILEGE = {
 };
 
 function buildRequest(resource, row, edits) {
-  return buildSaveRequest(resource, { ...EDITOR_FORMS[resource].buildValues(row), ...edits }, row);
+  return buildUpdateRequest(
+    resource,
+    { ...EDITOR_FORMS[resource].buildValues(row), ...edits },
+    row,
+  );
 }
 
-describe('buildSaveRequest', () => {
+describe('buildUpdateRequest', () => {
   test('an edit sends only the changed fields, with the version', () => {
     expect(buildRequest('privileges', PRIVILEGE, { usesPerPeriod: '4' })).toEqual({
       id: 'p1',
@@ -71,6 +81,30 @@ test('compareEdits reports only the fields that both editors changed to differen
   expect(compareEdits('privileges', values, PRIVILEGE, latestRow)).toEqual({
     edits,
     conflictingNames: ['title'],
+  });
+});
+
+describe('compareCreatedRow', () => {
+  const values = EDITOR_FORMS.privileges.buildValues(PRIVILEGE);
+
+  test('a field that was emptied after the create is an edit', () => {
+    const { edits } = compareCreatedRow('privileges', { ...values, terms: '' }, PRIVILEGE, []);
+
+    expect(edits).toEqual({ terms: '' });
+  });
+
+  test('the verification date that publishing set is kept', () => {
+    const row = { ...PRIVILEGE, verificationDate: '2027-01-11' };
+
+    expect(compareCreatedRow('privileges', values, row, []).edits).toEqual({});
+  });
+
+  test('only a field that another editor changed is a conflict', () => {
+    const row = { ...PRIVILEGE, title: 'Earlier title', terms: 'Their terms' };
+
+    const result = compareCreatedRow('privileges', values, row, [{ fieldNames: ['terms'] }]);
+
+    expect(result.conflictingNames).toEqual(['terms']);
   });
 });
 

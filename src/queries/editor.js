@@ -6,7 +6,6 @@ import {
   createEditorRow,
   fetchEditorRow,
   fetchEditorRows,
-  fetchReviewItems,
   fetchRowChanges,
   updateEditorRow,
   uploadLogo,
@@ -27,8 +26,11 @@ export function useEditorRows(resource, filters) {
     queryKey: ['editor', resource, 'list', filters],
     fetchPage: (cursor) => fetchEditorRows(client, resource, { ...filters, cursor }),
     staleTime: 0,
+    // An empty placeholder would claim that the new filters match nothing.
     placeholderData: (previousData, previousQuery) =>
-      previousQuery?.queryKey[1] === resource ? previousData : undefined,
+      previousQuery?.queryKey[1] === resource && previousData?.pages[0].items.length > 0
+        ? previousData
+        : undefined,
   });
 }
 
@@ -53,23 +55,16 @@ export function useRowChanges(rowId) {
   });
 }
 
-/** The data has `reportCount`, `suggestionCount` and `unverifiedCount`. */
-export function useReviewCounts() {
-  const { client } = useAccount();
-  return useQuery({
-    queryKey: ['editor', 'reviewCounts'],
-    queryFn: () => fetchReviewItems(client),
-    staleTime: 0,
-  });
-}
-
-/** The variables are the fields of a new row, or `{id, version, ...changedFields}`. */
+/** The variables are `{id, ...fields}` for a new row, or else `{id, version, ...changedFields}`. */
 export function useSaveEditorRow(resource) {
   const { client, queryClient } = useAccount();
   return useMutation({
     mutationFn: ({ id, ...body }) =>
-      id ? updateEditorRow(client, resource, id, body) : createEditorRow(client, resource, body),
-    onSuccess() {
+      body.version
+        ? updateEditorRow(client, resource, id, body)
+        : createEditorRow(client, resource, { id, ...body }),
+    // A request without a response may have been committed, and a refused one may be out of date.
+    onSettled() {
       invalidateCatalogQueries(queryClient);
     },
   });
@@ -86,13 +81,12 @@ export function useUploadLogo(pickImage) {
   });
 }
 
-/** Returns a function that resolves with the newest `row`, and its `changes` since `savedRow`. */
+/** Returns a function that resolves with the newest `row`, and its `changes` since `version`. */
 export function useFetchLatestRow(resource) {
-  const { client, queryClient } = useAccount();
+  const { client } = useAccount();
   return async function fetchLatestRow({ id, version }) {
     const row = await fetchEditorRow(client, resource, id);
     const { items } = await fetchRowChanges(client, { rowId: id });
-    queryClient.invalidateQueries({ queryKey: ['editor'] });
     return { row, changes: items.slice(0, row.version - version) };
   };
 }

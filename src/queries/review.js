@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useAccount, useToday } from './contexts';
 import { invalidateCatalogQueries } from './editor';
 import { usePagedQuery } from './pages';
-import { fetchReviewItems, updateEditorRow } from '../api/editor';
-import { resolveFeedback } from '../api/review';
+import { updateEditorRow } from '../api/editor';
+import { fetchReviewItems, resolveFeedback } from '../api/review';
 
 const REVIEW_KEY = ['editor', 'review'];
 
@@ -14,6 +14,16 @@ export function useReviewItems(type) {
   return usePagedQuery({
     queryKey: [...REVIEW_KEY, type],
     fetchPage: (cursor) => fetchReviewItems(client, { type, cursor }),
+    staleTime: 0,
+  });
+}
+
+/** The data has `reportCount`, `suggestionCount` and `unverifiedCount`. */
+export function useReviewCounts() {
+  const { client } = useAccount();
+  return useQuery({
+    queryKey: ['editor', 'reviewCounts'],
+    queryFn: () => fetchReviewItems(client),
     staleTime: 0,
   });
 }

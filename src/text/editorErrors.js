@@ -23,6 +23,10 @@ export const EDITOR_MESSAGE_BY_CODE = {
   unknown_tier: ({ tier }) => `The organization no longer has the tier “${tier}”.`,
 };
 
+export function describeOtherOrganization(createdRow, organization) {
+  return `Your earlier save did go through, under ${createdRow.organization.name}. Save again to add it to ${organization.name} too, then archive the other one.`;
+}
+
 /** For a `url` that does not match the server's pattern. */
 export function describeInvalidUrl(url) {
   return url.trim().startsWith('https://')
@@ -39,5 +43,8 @@ const DESCRIBE_LOGO_ERROR_BY_CODE = {
 
 export function describeLogoError(error) {
   const { code, params } = error.fieldErrors?.file ?? {};
-  return DESCRIBE_LOGO_ERROR_BY_CODE[code]?.(params) ?? describeError(error);
+  return (
+    DESCRIBE_LOGO_ERROR_BY_CODE[code]?.(params) ??
+    describeError(error, { body_too_large: 'Choose a smaller image.' })
+  );
 }

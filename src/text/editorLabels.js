@@ -67,3 +67,15 @@ export const RESOURCE_LABELS = {
 export function getRowName(row) {
   return row.title ?? row.name;
 }
+
+function describeTransition(previousStatus, status) {
+  if (status === 'archived') return previousStatus === 'archived' ? 'saved' : 'archived';
+  const verb = previousStatus === 'archived' ? 'restored' : 'saved';
+  if (status === 'draft') return `${verb} as a draft`;
+  return previousStatus === 'draft' ? 'published' : verb;
+}
+
+/** Reads the outcome from the saved `row`, whose status another editor may have changed. */
+export function describeSaveResult(previousStatus, row) {
+  return `“${getRowName(row)}” ${describeTransition(previousStatus, row.status)}`;
+}

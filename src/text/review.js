@@ -1,13 +1,14 @@
 /** The words of the review list. An `item` is a `ReviewItemOutput`. */
-import { joinDetails } from './counts';
+import { formatCount, joinDetails } from './counts';
 import { formatDate } from './dates';
 import { describeError } from './errors';
 import { toCalendarDate } from '../domain/calendarDates';
 
-/** `countName` is the property of a `ReviewPageOutput` that counts the type. */
+/** The most urgent type is first. `countName` is the property of a `ReviewPageOutput` that counts the type. */
 export const REVIEW_TYPES = {
   report: {
     label: 'Reports',
+    noun: 'member report',
     countName: 'reportCount',
     fixLabel: 'Edit',
     clearLabel: 'Resolve',
@@ -16,6 +17,7 @@ export const REVIEW_TYPES = {
   },
   suggestion: {
     label: 'Suggestions',
+    noun: 'suggestion',
     countName: 'suggestionCount',
     fixLabel: 'Add',
     clearLabel: 'Resolve',
@@ -24,6 +26,7 @@ export const REVIEW_TYPES = {
   },
   unverified: {
     label: 'Unchecked',
+    noun: 'privilege',
     countName: 'unverifiedCount',
     fixLabel: 'Edit',
     clearLabel: 'Still right',
@@ -63,6 +66,12 @@ export function describeClearFailure(error) {
     version_conflict: 'Another editor just changed this privilege, so check it again.',
   });
   return `Not saved. ${reason}`;
+}
+
+/** Returns "2 member reports to review" for the most urgent type that has items, or else null. */
+export function describeReviewCounts(counts) {
+  const type = Object.values(REVIEW_TYPES).find(({ countName }) => counts[countName] > 0);
+  return type ? `${formatCount(counts[type.countName], type.noun)} to review` : null;
 }
 
 /** Returns the chips' options. Their labels have counts once `counts` has loaded. */

@@ -28,6 +28,17 @@ export async function openRow(listLabel, name) {
   await expectText('Change history');
 }
 
+/** The server handles the next POST to `url`, but its response never arrives. */
+export function dropNextResponse({ network }, url) {
+  let isDropped = false;
+  network.setInterceptor(async (config, forwardRequest) => {
+    const response = await forwardRequest(config);
+    if (isDropped || config.method !== 'post' || config.url !== url) return response;
+    isDropped = true;
+    throw new Error('Connection reset');
+  });
+}
+
 export async function chooseOrganization(name) {
   await pressButton(/^Organization:/);
   await typeText('Find organizations', name);

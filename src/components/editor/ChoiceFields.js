@@ -2,6 +2,7 @@
 import { useWatch } from 'react-hook-form';
 
 import { useFieldLimits, useRowField, useRowFormContext } from './rowFormContext';
+import { WrappingChipGroup } from './WrappingChipGroup';
 import { buildFieldRules } from '../forms/fieldRules';
 import { MultipleChipGroup } from '../ui/Chip';
 import { DateField } from '../ui/DateField';
@@ -22,17 +23,6 @@ export function DateRangeFields({ startName, endName }) {
       <RowDateField name={startName} dependentName={endName} />
       <RowDateField name={endName} minDate={startDate} placeholder="No end date" />
     </>
-  );
-}
-
-/** One of `options`, in rows that wrap: a row that scrolls could hide the saved choice. */
-export function WrappingChipGroup({ options, value, onChange }) {
-  return (
-    <MultipleChipGroup
-      options={options.map((option) => ({ ...option, role: 'radio' }))}
-      values={[value]}
-      onChange={(values) => onChange(values.at(-1) ?? value)}
-    />
   );
 }
 

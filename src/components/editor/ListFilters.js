@@ -2,11 +2,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { OrganizationField } from './OrganizationField';
+import { WrappingChipGroup } from './WrappingChipGroup';
 import { SPACING } from '../../constants/spacing';
 import { EDITOR_FORMS } from '../../domain/editorForms';
 import { PUBLICATION_STATUSES, RESOURCE_LABELS } from '../../text/editorLabels';
 import { Button } from '../ui/Button';
-import { Chip, ChipGroup } from '../ui/Chip';
+import { Chip } from '../ui/Chip';
 import { Field } from '../ui/Field';
 import { Sheet } from '../ui/Sheet';
 
@@ -38,7 +39,7 @@ export function FilterSheet({ resource, filters, onChange, onClose }) {
         />
       )}
       <Field label="Status">
-        <ChipGroup
+        <WrappingChipGroup
           options={[{ value: null, label: 'All' }, ...statusOptions]}
           value={filters.status}
           onChange={(status) => onChange({ status })}

@@ -5,7 +5,7 @@ import { buildBenefit } from '../../domain/benefits';
 import { EDITOR_FORMS } from '../../domain/editorForms';
 import { listUpcomingPeriods } from '../../domain/upcomingPeriods';
 import { useToday } from '../../queries/contexts';
-import { formatDate } from '../../text/dates';
+import { formatFullDate } from '../../text/dates';
 import { BenefitCard } from '../benefits/BenefitRow';
 import { findLimitError, getFieldLimits } from '../forms/fieldRules';
 import { Field } from '../ui/Field';
@@ -62,7 +62,7 @@ export function PeriodPreview() {
   const { privilege, anchorDate, today } = usePreviewBenefit();
   if (privilege.renewPeriod === 'none' && !privilege.windowDays) return null;
   const lines = listUpcomingPeriods(privilege, anchorDate, today, PERIOD_COUNT).map(
-    ({ startDate, endDate }) => `${formatDate(startDate, today)} – ${formatDate(endDate, today)}`,
+    ({ startDate, endDate }) => `${formatFullDate(startDate)} – ${formatFullDate(endDate)}`,
   );
   return (
     <RowGroup>

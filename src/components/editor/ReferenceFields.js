@@ -48,8 +48,14 @@ export function RowOrganizationField({ resetValues = {}, isHiddenOnceSaved = fal
 export function EligibleTiersField() {
   const { form } = useRowFormContext();
   const selectedTiers = useWatch({ control: form.control, name: 'eligibleTiers' });
+  const selectedOrganization = useSelectedOrganization();
+  // The form's copy of the organization can be older than the last edit of its tiers.
+  const { data: organization = selectedOrganization } = useEditorRow(
+    'organizations',
+    selectedOrganization?.id,
+  );
   // A tier that another editor has since renamed stays listed, so that it can be deselected.
-  const tiers = [...new Set([...(useSelectedOrganization()?.tiers ?? []), ...selectedTiers])];
+  const tiers = [...new Set([...(organization?.tiers ?? []), ...selectedTiers])];
   if (tiers.length === 0) return null;
   return (
     <RowMultipleChoiceField

@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 
-import { WrappingChipGroup } from './ChoiceFields';
+import { WrappingChipGroup } from './WrappingChipGroup';
 import { useRowField, useRowFormContext } from './rowFormContext';
 import { parseIntegerInput } from '../../domain/numberInput';
 import { describeRenewal, NAMED_RENEWALS } from '../../text/catalogLabels';

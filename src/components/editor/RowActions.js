@@ -6,7 +6,7 @@ import { getRowName, RESOURCE_LABELS } from '../../text/editorLabels';
 import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { ListRow, RowGroup } from '../ui/ListRow';
 
-const ARCHIVE_ACTION = { label: 'Archive', status: 'archived', resultText: 'archived' };
+const ARCHIVE_ACTION = { label: 'Archive', status: 'archived' };
 
 /** What can be done with a saved row besides editing it. */
 export function RowActions({ extraAction }) {

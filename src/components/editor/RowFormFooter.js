@@ -8,16 +8,14 @@ import { Button } from '../ui/Button';
 import { ErrorBanner } from '../ui/ErrorBanner';
 import { ButtonRow } from '../ui/Screen';
 
-const SAVE_ACTION = { label: 'Save', resultText: 'saved' };
-const SAVE_DRAFT_ACTION = { label: 'Save draft', resultText: 'saved as a draft' };
-const PUBLISH_ACTION = { label: 'Publish', status: 'published', resultText: 'published' };
+const SAVE_ACTION = { label: 'Save' };
+const SAVE_DRAFT_ACTION = { label: 'Save draft' };
+const PUBLISH_ACTION = { label: 'Publish', status: 'published' };
 
 /** The main action is the last. */
 function listActions(resource, savedRow) {
   if (savedRow?.status === 'archived') {
-    const status = selectRestoredStatus(resource, savedRow);
-    const resultText = status === 'draft' ? 'restored as a draft' : 'restored';
-    return [SAVE_ACTION, { label: 'Restore', status, resultText }];
+    return [SAVE_ACTION, { label: 'Restore', status: selectRestoredStatus(resource, savedRow) }];
   }
   const isDraft = EDITOR_FORMS[resource].hasDrafts && savedRow?.status !== 'published';
   return isDraft ? [SAVE_DRAFT_ACTION, PUBLISH_ACTION] : [SAVE_ACTION];
@@ -25,8 +23,9 @@ function listActions(resource, savedRow) {
 
 /** The save buttons. It names the invalid fields, which may be scrolled out of view. */
 export function RowFormFooter() {
-  const { resource, form, savedRow, isSaved, lastAction, submitForm } = useRowFormContext();
-  const { errors, isSubmitting, isSubmitted } = useFormState({ control: form.control });
+  const { resource, form, savedRow, isSaving, isSaved, lastAction, submitForm } =
+    useRowFormContext();
+  const { errors, isSubmitted } = useFormState({ control: form.control });
   const actions = listActions(resource, savedRow);
   const invalidFieldsText = isSubmitted && describeFieldNames(Object.keys(errors));
   return (
@@ -43,8 +42,8 @@ export function RowFormFooter() {
             key={action.label}
             label={action.label}
             variant={action === actions.at(-1) ? 'primary' : 'secondary'}
-            isLoading={isSubmitting && action.label === lastAction?.label}
-            isDisabled={isSaved || (isSubmitting && action.label !== lastAction?.label)}
+            isLoading={isSaving && action.label === lastAction?.label}
+            isDisabled={isSaved || (isSaving && action.label !== lastAction?.label)}
             onPress={() => submitForm(action)}
           />
         ))}

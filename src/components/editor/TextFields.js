@@ -50,6 +50,7 @@ export function RowUrlField(fieldProps) {
     <RowTextField
       rules={{ validate }}
       placeholder="https://"
+      isWrapping
       keyboardType="url"
       autoCapitalize="none"
       autoCorrect={false}

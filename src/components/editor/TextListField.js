@@ -46,6 +46,7 @@ export function TextListField({ name, itemLabel, placeholder, hint }) {
           placeholder={placeholder}
           value={item.text}
           error={findItemError(item)}
+          isWrapping
           autoFocus={index === focusedIndex}
           returnKeyType="done"
           onChangeText={(text) => changeText(index, text)}

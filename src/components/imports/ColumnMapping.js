@@ -12,7 +12,7 @@ import { Icon } from '../ui/Icon';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Touchable } from '../ui/Touchable';
 
-function FieldRow({ field, columns, ...touchableProps }) {
+function MappingRow({ field, columns, ...touchableProps }) {
   const placeholder = field.required
     ? { text: 'Choose a column', color: 'urgent' }
     : { text: 'Not imported', color: 'muted' };
@@ -52,7 +52,7 @@ export function ColumnMapping({ table, isLocked, onChange }) {
       <SectionHeader title="Columns" />
       <Card style={styles.card}>
         {visibleFields.map((field) => (
-          <FieldRow
+          <MappingRow
             key={field.name}
             field={field}
             columns={getFieldColumns(table, field)}

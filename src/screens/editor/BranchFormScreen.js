@@ -22,8 +22,8 @@ export function BranchFormScreen({ route }) {
   return (
     <RowFormScreen resource="branches" {...route.params}>
       <RowOrganizationField resetValues={{ privilegeIds: [] }} />
-      <RowTextField name="name" nextName="address" autoCapitalize="words" />
-      <RowTextField name="address" nextName="lat" autoCapitalize="words" />
+      <RowTextField name="name" nextName="address" isWrapping autoCapitalize="words" />
+      <RowTextField name="address" nextName="lat" isWrapping autoCapitalize="words" />
       <PositionFields />
       <BranchPrivilegeFields />
     </RowFormScreen>

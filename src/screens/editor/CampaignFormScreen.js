@@ -7,7 +7,7 @@ export function CampaignFormScreen({ route }) {
   return (
     <RowFormScreen resource="campaigns" {...route.params}>
       <RowOrganizationField />
-      <RowTextField name="title" nextName="pageUrl" hasCounter />
+      <RowTextField name="title" nextName="pageUrl" hasCounter isWrapping />
       <RowUrlField name="pageUrl" />
       <DateRangeFields startName="startsAt" endName="endsAt" />
     </RowFormScreen>

@@ -63,14 +63,17 @@ export function EditorHomeScreen({ navigation }) {
   const { organization, status } = filters;
   const q = useDebouncedText(searchText);
   const query = useEditorRows(resource, { q, orgId: organization?.id, status });
+  const isFiltered = Boolean(q || organization || status);
+  // The floating button would cover Retry on a small phone.
+  const hasNewButton = Boolean(query.items) || !query.error;
 
   const changeFilters = (changes) => setChosenFilters({ ...chosenFilters, ...changes });
   const openForm = (params) => navigation.navigate(FORM_ROUTES[resource], params);
   const openImport = () =>
-    navigation.navigate(
-      'EditorImport',
-      IMPORTABLE_RESOURCES.includes(resource) ? { resource } : {},
-    );
+    navigation.navigate('EditorImport', {
+      organization,
+      ...(IMPORTABLE_RESOURCES.includes(resource) && { resource }),
+    });
 
   function clearSearch() {
     setSearchText('');
@@ -95,7 +98,7 @@ export function EditorHomeScreen({ navigation }) {
         />
       </View>
       <FilterChips filters={filters} onChange={changeFilters} />
-      <ReviewBanner onPress={() => navigation.navigate('EditorReview')} />
+      {!isFiltered && <ReviewBanner onPress={() => navigation.navigate('EditorReview')} />}
     </>
   );
 
@@ -114,20 +117,16 @@ export function EditorHomeScreen({ navigation }) {
         renderItem={({ item }) => (
           <EditorRow resource={resource} row={item} onPress={() => openForm({ id: item.id })} />
         )}
-        emptyState={
-          <EmptyList
-            resource={resource}
-            isFiltered={Boolean(q || organization || status)}
-            onClear={clearSearch}
-          />
-        }
+        emptyState={<EmptyList resource={resource} isFiltered={isFiltered} onClear={clearSearch} />}
       />
-      <Button
-        icon="add"
-        label={`New ${RESOURCE_LABELS[resource].noun}`}
-        onPress={() => openForm(organization ? { initialValues: { organization } } : {})}
-        style={[styles.newButton, { bottom: insets.bottom + SPACING.lg }]}
-      />
+      {hasNewButton && (
+        <Button
+          icon="add"
+          label={`New ${RESOURCE_LABELS[resource].noun}`}
+          onPress={() => openForm(organization ? { initialValues: { organization } } : {})}
+          style={[styles.newButton, { bottom: insets.bottom + SPACING.lg }]}
+        />
+      )}
       {isFilterSheetOpen && (
         <FilterSheet
           resource={resource}

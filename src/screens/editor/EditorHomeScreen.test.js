@@ -114,6 +114,68 @@ test('the organization and status filters narrow the list', async () => {
   });
 });
 
+async function filterByOrganization(listLabel, organization) {
+  await pressOption(listLabel);
+  await pressButton('Filters');
+  await chooseOrganization(organization.name);
+  await pressButton('Show results');
+}
+
+test('scrolling to the end of a list loads its second page', async () => {
+  const organization = await server.createOrganization({ name: createUniqueName('Tern') });
+  for (let index = 10; index <= 40; index += 1) {
+    await server.createBranch(organization, { name: `Gate ${index}` });
+  }
+  await openCatalog();
+  await filterByOrganization('Branches', organization);
+  const nativeEvent = {
+    contentOffset: { x: 0, y: 1900 },
+    contentSize: { width: 400, height: 3100 },
+    layoutMeasurement: { width: 400, height: 1200 },
+  };
+
+  await waitFor(() => {
+    fireEvent.scroll(screen.getByLabelText('Search branches'), { nativeEvent });
+    expect(screen.getByText('Gate 40')).toBeOnTheScreen();
+  });
+});
+
+test('a new privilege offers a tier that was added after its organization became the filter', async () => {
+  const organization = await server.createOrganization({ name: createUniqueName('Tern') });
+  const { editor } = await openCatalog();
+  await filterByOrganization('Privileges', organization);
+  await editor.client.patch(`/editor/organizations/${organization.id}`, {
+    version: 1,
+    tiers: ['Jade'],
+  });
+
+  await pressButton('New privilege');
+
+  expect(await screen.findByRole('checkbox', { name: 'Jade' })).toBeOnTheScreen();
+});
+
+test('an import starts with the organization of the filter', async () => {
+  const organization = await server.createOrganization({ name: createUniqueName('Tern') });
+  await openCatalog();
+  await filterByOrganization('Branches', organization);
+
+  await pressButton('Import a spreadsheet');
+
+  expect(await screen.findByLabelText(`Organization: ${organization.name}`)).toBeOnTheScreen();
+});
+
+test('a changed search does not call the list empty while it loads', async () => {
+  await server.createOrganization();
+  const { services } = await openCatalog();
+  await typeText('Search organizations', createUniqueName('Zeppelin'));
+  await expectText('No organizations match');
+  services.network.failRequests('/editor/organizations', null);
+
+  await typeText('Search organizations', 'z');
+
+  await waitFor(() => expect(screen.queryByText(/^No organizations/)).not.toBeOnTheScreen());
+});
+
 test('a member report shows in the review banner', async () => {
   const { member, privilege } = await createMemberWithPrivileges({});
   await member.client.post(`/privileges/${privilege.id}/reports`, { kind: 'ended' });

@@ -9,8 +9,9 @@ import { describeImportFailure, describeImportResult } from '../../text/imports'
 
 export function ImportScreen({ navigation, route }) {
   const [target, setTarget] = useState({
-    resource: route.params?.resource ?? 'branches',
+    resource: 'branches',
     organization: null,
+    ...route.params,
   });
   const preview = useImportPreview();
   const confirmation = useConfirmImport();

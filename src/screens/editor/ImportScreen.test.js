@@ -1,9 +1,11 @@
 import { Buffer } from 'node:buffer';
+import fs from 'node:fs';
 
 import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   chooseOrganization,
+  dropNextResponse,
   expectText,
   openCatalog,
   pressOption,
@@ -34,6 +36,17 @@ test('a Windows-1252 file with semicolons and decimal commas is imported intact'
 
   await expectText('1 branch imported');
   expect(await listRows()).toMatchObject([{ name: 'München', address: 'Straße 1', lat: 48.137 }]);
+});
+
+test('an XLSX file with a title row and a date cell is imported without a question', async () => {
+  const { chooseFile, listRows } = await openImport('privileges');
+  const content = fs.readFileSync(require.resolve('../../../tests/support/offers.xlsx'));
+  await chooseFile({ name: 'offers.xlsx', content });
+
+  await pressButton('Import 1 row');
+
+  await expectText('1 privilege imported');
+  expect(await listRows()).toMatchObject([{ title: 'Café refill', validFrom: '2027-02-01' }]);
 });
 
 test('the same file a second time has nothing to import', async () => {
@@ -172,11 +185,7 @@ test('an import whose response is lost keeps the preview, and a repeat adds no d
   const { chooseFile, listRows, services } = await openImport();
   await chooseFile(BRANCH_FILE);
   await expectText('Import 1 row');
-  services.network.setInterceptor(async (config, forwardRequest) => {
-    const response = await forwardRequest(config);
-    if (config.url.startsWith('/editor/imports')) throw new Error('Connection reset');
-    return response;
-  });
+  dropNextResponse(services, '/editor/imports/branches');
   await pressButton('Import 1 row');
   await expectText(/connection was lost/);
   const uploadUrls = recordUploads(services);

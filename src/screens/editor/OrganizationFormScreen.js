@@ -10,7 +10,13 @@ export function OrganizationFormScreen({ route }) {
   return (
     <RowFormScreen resource="organizations" id={id} initialValues={name ? { name } : {}}>
       <LogoField />
-      <RowTextField name="name" nextName="websiteUrl" hasCounter autoCapitalize="words" />
+      <RowTextField
+        name="name"
+        nextName="websiteUrl"
+        hasCounter
+        isWrapping
+        autoCapitalize="words"
+      />
       <RowChoiceField name="type" options={listOptions(ORGANIZATION_TYPES)} />
       <RowUrlField name="websiteUrl" nextName="description" />
       <RowTextField name="description" multiline placeholder="Optional" />

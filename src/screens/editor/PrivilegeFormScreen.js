@@ -38,7 +38,7 @@ export function PrivilegeFormScreen({ route }) {
         isHiddenOnceSaved
         resetValues={{ campaignId: null, eligibleTiers: [] }}
       />
-      <RowTextField name="title" nextName="redeemUrl" hasCounter />
+      <RowTextField name="title" nextName="redeemUrl" hasCounter isWrapping />
       <DateRangeFields startName="validFrom" endName="validTo" />
       <RenewalField />
       <PeriodPreview />

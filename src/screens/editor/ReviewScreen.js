@@ -6,8 +6,7 @@ import { ChipGroup } from '../../components/ui/Chip';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { List } from '../../components/ui/List';
 import { Screen } from '../../components/ui/Screen';
-import { useReviewCounts } from '../../queries/editor';
-import { useReviewItems } from '../../queries/review';
+import { useReviewCounts, useReviewItems } from '../../queries/review';
 import { listReviewFilters, REVIEW_TYPES } from '../../text/review';
 
 export function ReviewScreen({ navigation }) {

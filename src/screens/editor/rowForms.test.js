@@ -2,7 +2,14 @@ import fs from 'node:fs';
 
 import { screen } from '@testing-library/react-native';
 
-import { expectText, openCatalog, openRow } from '../../../tests/support/editorArea';
+import {
+  chooseOrganization,
+  dropNextResponse,
+  expectText,
+  openCatalog,
+  openRow,
+  pressOption,
+} from '../../../tests/support/editorArea';
 import { pickValue, pressButton, typeText } from '../../../tests/support/renderApp';
 import { createUniqueName, server } from '../../../tests/support/server';
 
@@ -44,6 +51,16 @@ describe('the organization form', () => {
     await expectText(expectedMessage);
   });
 
+  test("a logo over a proxy's upload limit asks for a smaller one", async () => {
+    const { services } = await openOrganizationForm();
+    services.network.failRequests('/editor/logos', 413, '<html>');
+    services.filePicker.queueFile({ name: 'logo.png', content: 'x' });
+
+    await pressButton('Choose logo');
+
+    await expectText('Choose a smaller image.');
+  });
+
   test('a renamed tier keeps its members', async () => {
     const { organization, member } = await openOrganizationForm();
 
@@ -61,6 +78,67 @@ describe('the organization form', () => {
     await pressButton('Save');
 
     await expectText(/^“Gold” can't be removed: it is used by 1 member and 1 privilege\./);
+  });
+});
+
+describe('a second save after the response to a create was lost', () => {
+  async function publishWithoutResponse() {
+    const organization = await server.createOrganization({ name: createUniqueName('Tern') });
+    const { editor, services } = await openCatalog();
+    await pressOption('Privileges');
+    await pressButton('New privilege');
+    await chooseOrganization(organization.name);
+    await typeText('Title', 'Seat upgrade');
+    await typeText('Offer link', 'https://tern.example/seat');
+    dropNextResponse(services, '/editor/privileges');
+    await pressButton('Publish');
+    await expectText('Needs connection');
+    const listRows = ({ id } = organization) => server.listRows('privileges', { orgId: id });
+    return { editor, organization, listRows };
+  }
+
+  test('writes the later edits to the same row', async () => {
+    const { listRows } = await publishWithoutResponse();
+    await typeText('Title', 'Free seat upgrade');
+
+    await pressButton('Publish');
+
+    await expectText('“Free seat upgrade” published');
+    expect(await listRows()).toMatchObject([
+      { title: 'Free seat upgrade', verificationDate: expect.any(String) },
+    ]);
+  });
+
+  test('as a draft reports that the row is published', async () => {
+    await publishWithoutResponse();
+
+    await pressButton('Save draft');
+
+    await expectText('“Seat upgrade” published');
+  });
+
+  test("asks before it replaces another editor's change", async () => {
+    const { editor, listRows } = await publishWithoutResponse();
+    const [{ id }] = await listRows();
+    await editor.client.patch(`/editor/privileges/${id}`, { version: 1, title: 'Their title' });
+
+    await pressButton('Publish');
+
+    await expectText('You both changed: Title');
+    expect(await listRows()).toMatchObject([{ title: 'Their title' }]);
+  });
+
+  test('for another organization names the first, and then creates the row', async () => {
+    const { organization, listRows } = await publishWithoutResponse();
+    const otherOrganization = await server.createOrganization({ name: createUniqueName('Quay') });
+    await chooseOrganization(otherOrganization.name);
+    await pressButton('Publish');
+    await expectText(new RegExp(`did go through, under ${organization.name}`));
+
+    await pressButton('Publish');
+
+    await expectText('“Seat upgrade” published');
+    expect(await listRows(otherOrganization)).toHaveLength(1);
   });
 });
 

@@ -83,12 +83,44 @@ module.exports = [
     await phone.pressButton('New branch');
     await phone.typeText('Latitude', '45.5202, -122.6742');
   }),
+  buildScenario('form-branch-privileges', async (phone) => {
+    await openRow(phone, 'Branches', 'Alder Clinic, Downtown');
+    await phone.page.getByRole('switch', { name: 'All in-store privileges' }).uncheck();
+    await phone.pressButton(/^Privileges:/);
+    await phone.waitForText('Done');
+  }),
+  buildScenario('form-loading', (phone) => openRow(phone, 'Campaigns', 'Go by rail'), {
+    pendingPath: '/editor/campaigns/',
+  }),
+  buildScenario(
+    'form-error',
+    async (phone) => {
+      await openRow(phone, 'Campaigns', 'Go by rail');
+      await phone.waitForText('Retry');
+    },
+    { failingPath: '/editor/campaigns/' },
+  ),
+  buildScenario('form-offline', async (phone) => {
+    await openRow(phone, 'Campaigns', 'Go by rail');
+    await phone.typeText('Title', LONG_TITLE);
+    await phone.setConnected(false);
+    await phone.pressButton('Save draft');
+    await phone.waitForText('Needs connection');
+  }),
   buildScenario('form-picker', async (phone) => {
     await openList(phone, 'Campaigns');
     await phone.pressButton('New campaign');
     await phone.pressButton(/^Organization:/);
   }),
   buildScenario('privilege-draft', openDraft),
+  buildScenario('privilege-archived', async (phone) => {
+    await openRow(phone, 'Privileges', '10 cents off every gallon');
+    await phone.waitForText('Restore');
+  }),
+  buildScenario('privilege-rules', async (phone) => {
+    await openRow(phone, 'Privileges', 'Quarterly rideshare credit');
+    await phone.scrollToText('Add rule');
+  }),
   buildScenario('privilege-errors', async (phone) => {
     await openList(phone, 'Privileges');
     await phone.pressButton('New privilege');

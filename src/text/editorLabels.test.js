@@ -1,0 +1,15 @@
+import { describeSaveResult } from './editorLabels';
+
+test.each([
+  ['draft', 'draft', 'saved as a draft'],
+  ['draft', 'published', 'published'],
+  ['published', 'published', 'saved'],
+  ['published', 'archived', 'archived'],
+  ['archived', 'archived', 'saved'],
+  ['archived', 'draft', 'restored as a draft'],
+  ['archived', 'published', 'restored'],
+])('a save from %s to %s is reported as “%s”', (previousStatus, status, expected) => {
+  expect(describeSaveResult(previousStatus, { title: 'Lounge', status })).toBe(
+    `“Lounge” ${expected}`,
+  );
+});
