@@ -1,6 +1,6 @@
-import { createBenefit, TODAY } from '../../tests/support/benefits';
 import { parseCalendarDate } from './calendarDates';
 import { buildRecommendations, findTopCategory, scoreBenefit } from './recommendations';
+import { createBenefit, TODAY } from '../../tests/support/benefits';
 
 const NO_CONTEXT = { topCategory: null, nearbyPrivilegeIds: new Set() };
 const USED_ONCE = { uses: [{}] };

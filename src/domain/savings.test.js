@@ -1,5 +1,5 @@
-import { createBenefit, TODAY } from '../../tests/support/benefits';
 import { listUses, summarizeLastYear, summarizeValue } from './savings';
+import { createBenefit, TODAY } from '../../tests/support/benefits';
 
 function getOnlyTotal(fields) {
   const [total] = summarizeValue([createBenefit(fields)], TODAY).totals;

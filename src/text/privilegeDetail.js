@@ -65,10 +65,12 @@ export function describeAllowance(benefit) {
   const value = valueAmount === null ? null : formatMoney(valueAmount, currency);
   const isCurrent = benefit.isEligible && (benefit.isAvailable || benefit.status === 'used');
   if (isCurrent && isCredit) {
+    // `usesPerPeriod` can exhaust a credit that still has a balance.
+    const usableAmount = benefit.isAvailable ? benefit.remainingAmount : 0;
     return {
-      headline: `${formatMoney(benefit.remainingAmount, currency)} left`,
+      headline: `${formatMoney(usableAmount, currency)} left`,
       detail: `of ${value}`,
-      fraction: benefit.remainingAmount / valueAmount,
+      fraction: usableAmount / valueAmount,
     };
   }
   if (isCurrent && usesPerPeriod > 1) {

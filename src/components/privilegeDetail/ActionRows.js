@@ -9,7 +9,7 @@ import { ListRow, RowGroup, SwitchRow } from '../ui/ListRow';
 export function ActionRows({ benefit, hasBranches, onEditDate, onOpenTerms }) {
   const navigation = useNavigation();
   const { setFlags } = useStateActions();
-  const { privilege, state, anchorDate, isEligible } = benefit;
+  const { privilege, organization, state, anchorDate, isEligible } = benefit;
   const isTracked = isEligible && benefit.status !== 'expired';
   const memberDate = MEMBER_DATES[privilege.renewAnchor];
   const showOnMap = () =>
@@ -48,6 +48,11 @@ export function ActionRows({ benefit, hasBranches, onEditDate, onOpenTerms }) {
         title="Full terms"
         subtitle="Conditions and exclusions"
         onPress={onOpenTerms}
+      />
+      <ListRow
+        icon="business-outline"
+        title={`More from ${organization.name}`}
+        onPress={() => navigation.navigate('OrganizationDetail', { orgId: organization.id })}
       />
     </RowGroup>
   );

@@ -148,14 +148,23 @@ describe('membership sheet', () => {
     ]);
   });
 
-  test('no tier and a 41-character nickname are refused beside their fields', async () => {
+  test('a missing tier is refused beside its field', async () => {
     const organization = await createOrganization({ tiers: ['Silver', 'Gold'] });
+    const { member } = await openMembershipSheet(organization);
+
+    await pressButton(`Add ${organization.name}`);
+
+    expect(await screen.findByText('Choose your tier.')).toBeOnTheScreen();
+    expect(await listMemberships(member)).toEqual([]);
+  });
+
+  test('a 41-character nickname is refused beside its field', async () => {
+    const organization = await createOrganization();
     const { member } = await openMembershipSheet(organization);
 
     await typeText(NICKNAME_LABEL, 'n'.repeat(41));
     await pressButton(`Add ${organization.name}`);
 
-    expect(await screen.findByText('Choose your tier.')).toBeOnTheScreen();
     expect(await screen.findByText('Use at most 40 characters.')).toBeOnTheScreen();
     expect(await listMemberships(member)).toEqual([]);
   });

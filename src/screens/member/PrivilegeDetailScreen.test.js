@@ -20,7 +20,7 @@ const queryButton = (name) => screen.queryByRole('button', { name });
 
 describe('content', () => {
   test('every field of the privilege is shown', async () => {
-    const scenario = await createMemberWithPrivileges({
+    const fixture = await createMemberWithPrivileges({
       ruleSummary: ['Book online', 'Show your card'],
       terms: 'Not valid for premieres.',
       category: 'entertainment',
@@ -31,9 +31,9 @@ describe('content', () => {
       validWeekdays: [2, 3],
       verificationDate: '2024-02-10',
     });
-    await renderDetail(scenario);
+    await renderDetail(fixture);
 
-    for (const text of [scenario.organization.name, 'Book online', 'Show your card']) {
+    for (const text of [fixture.organization.name, 'Book online', 'Show your card']) {
       expect(screen.getByText(text)).toBeOnTheScreen();
     }
     for (const label of [
@@ -68,12 +68,12 @@ describe('content', () => {
   });
 
   test('the first three valid branches are listed, with a row for all of them', async () => {
-    const scenario = await createMemberWithPrivileges({});
+    const fixture = await createMemberWithPrivileges({});
     for (const name of ['Alder St', 'Birch St', 'Cedar St', 'Dogwood St']) {
-      await server.createBranch(scenario.organization, { name, hasAllPrivileges: true });
+      await server.createBranch(fixture.organization, { name, hasAllPrivileges: true });
     }
 
-    await renderDetail(scenario);
+    await renderDetail(fixture);
 
     expect(await screen.findByRole('button', { name: 'See all 4 branches' })).toBeOnTheScreen();
     expect(screen.getAllByText(/^\w+ St$/)).toHaveLength(3);
@@ -83,10 +83,10 @@ describe('content', () => {
     ['an expired', { validTo: '2024-01-31' }, /^Ended /],
     ['an archived', { status: 'archived' }, 'No longer offered'],
   ])('%s privilege opens with its history', async (_name, fields, badgeText) => {
-    const scenario = await createMemberWithPrivileges(fields);
-    await server.recordUse(scenario.member, scenario.privilege, { usageDate: '2024-01-15' });
+    const fixture = await createMemberWithPrivileges(fields);
+    await server.recordUse(fixture.member, fixture.privilege, { usageDate: '2024-01-15' });
 
-    await renderDetail(scenario);
+    await renderDetail(fixture);
 
     expect(screen.getByText(badgeText)).toBeOnTheScreen();
     expect(screen.getByText(formatFullDate('2024-01-15'))).toBeOnTheScreen();
@@ -115,6 +115,15 @@ describe('content', () => {
 });
 
 describe('actions', () => {
+  test('"More from" opens an organization that the member has not added', async () => {
+    const { organization, privilege } = await createMemberWithPrivileges({});
+    await renderDetail({ member: await server.createMember(), privilege });
+
+    await pressButton(`More from ${organization.name}`);
+
+    expect(await screen.findByRole('heading', { name: 'Member benefits' })).toBeOnTheScreen();
+  });
+
   test('Copy puts the promo code on the clipboard', async () => {
     const { sharing } = await renderDetail(
       await createMemberWithPrivileges({ promoCode: 'FILM2' }),
@@ -126,44 +135,44 @@ describe('actions', () => {
   });
 
   test('"I\'ve enrolled" removes the notice and reaches the server', async () => {
-    const scenario = await createMemberWithPrivileges({ requiresEnrollment: true });
-    await renderDetail(scenario);
+    const fixture = await createMemberWithPrivileges({ requiresEnrollment: true });
+    await renderDetail(fixture);
 
     await pressButton("I've enrolled");
 
-    await waitForServerState(scenario.member, { isEnrolled: true });
+    await waitForServerState(fixture.member, { isEnrolled: true });
     expect(screen.queryByText('Enrollment needed')).not.toBeOnTheScreen();
   });
 
   test('a privilege that is hidden in January is still hidden and silent in February', async () => {
     const fields = { title: 'Car wash', renewPeriod: 'monthly', usesPerPeriod: 1 };
-    const scenario = await createMemberWithPrivileges(fields);
+    const fixture = await createMemberWithPrivileges(fields);
     freezeAtLocalNoon('2024-01-20');
-    const services = await renderDetail(scenario);
+    const services = await renderDetail(fixture);
     await pressMenuAction('Hide');
-    await waitForServerState(scenario.member, { dismissed: true });
+    await waitForServerState(fixture.member, { dismissed: true });
 
     freezeAtLocalNoon('2024-02-05');
     await restartApp(services);
     await pressTab(/^All/);
 
     expect(await screen.findByRole('button', { name: /^Car wash.*Hidden/ })).toBeOnTheScreen();
-    expect((await scenario.member.client.get('/reminders')).items).toEqual([]);
+    expect((await fixture.member.client.get('/reminders')).items).toEqual([]);
   });
 
   test('Unhide restores a hidden privilege', async () => {
-    const scenario = await createMemberWithPrivileges({});
-    await scenario.member.client.put(`/states/${scenario.privilege.id}`, { dismissed: true });
-    await renderDetail(scenario);
+    const fixture = await createMemberWithPrivileges({});
+    await fixture.member.client.put(`/states/${fixture.privilege.id}`, { dismissed: true });
+    await renderDetail(fixture);
 
     await pressMenuAction('Unhide');
 
-    await waitForServerState(scenario.member, { dismissed: false });
+    await waitForServerState(fixture.member, { dismissed: false });
   });
 
   test('a report that failed offline keeps its input and can be sent again', async () => {
-    const scenario = await createMemberWithPrivileges({});
-    const { network } = await renderDetail(scenario);
+    const fixture = await createMemberWithPrivileges({});
+    const { network } = await renderDetail(fixture);
     await pressMenuAction('Report as wrong or ended');
     fireEvent.press(await screen.findByRole('radio', { name: 'It has ended' }));
     await typeText('Comment (optional)', 'The shop refused it.');
@@ -175,9 +184,9 @@ describe('actions', () => {
     await pressButton('Send report');
 
     await screen.findByText('Thanks. Our editors will check it.');
-    expect(await server.listRows('feedback', { privilegeId: scenario.privilege.id })).toMatchObject(
-      [{ kind: 'ended', comment: 'The shop refused it.' }],
-    );
+    expect(await server.listRows('feedback', { privilegeId: fixture.privilege.id })).toMatchObject([
+      { kind: 'ended', comment: 'The shop refused it.' },
+    ]);
   });
 });
 
@@ -185,21 +194,21 @@ describe('Go to offer', () => {
   const redeemUrl = 'https://larkfield.example/offer';
 
   async function openBrokenOffer() {
-    const scenario = await createMemberWithPrivileges({ redeemUrl });
+    const fixture = await createMemberWithPrivileges({ redeemUrl });
     const options = { browser: { statusByUrl: { [redeemUrl]: 404 } } };
-    const { browser } = await renderDetail(scenario, options);
+    const { browser } = await renderDetail(fixture, options);
     await pressButton('Go to offer');
-    return { ...scenario, browser };
+    return { ...fixture, browser };
   }
 
   test("a member's tap is counted for the category", async () => {
-    const scenario = await createMemberWithPrivileges({ category: 'travel' });
-    await renderDetail(scenario);
+    const fixture = await createMemberWithPrivileges({ category: 'travel' });
+    await renderDetail(fixture);
 
     await pressButton('Go to offer');
 
     await waitFor(async () =>
-      expect((await scenario.member.client.get('/states')).offerClickTotals).toMatchObject([
+      expect((await fixture.member.client.get('/states')).offerClickTotals).toMatchObject([
         { category: 'travel', clickCount: 1 },
       ]),
     );

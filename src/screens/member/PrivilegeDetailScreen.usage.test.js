@@ -18,8 +18,8 @@ const BIRTHDAY_WINDOW = { renewPeriod: 'yearly', renewAnchor: 'birth_date', wind
 const findBalance = (amount) => screen.findByText(`${formatMoney(amount, 'USD')} left`);
 
 async function renderNewPrivilege(fields) {
-  const scenario = await createMemberWithPrivileges(fields);
-  return { ...scenario, services: await renderDetail(scenario) };
+  const fixture = await createMemberWithPrivileges(fields);
+  return { ...fixture, services: await renderDetail(fixture) };
 }
 
 async function spendCredit(amountText) {
@@ -72,14 +72,14 @@ describe('Mark as used', () => {
   });
 
   test('a use in the history of an archived privilege can be undone', async () => {
-    const scenario = await createMemberWithPrivileges({ status: 'archived' });
-    await server.recordUse(scenario.member, scenario.privilege, { usageDate: '2024-01-15' });
-    await renderDetail(scenario);
+    const fixture = await createMemberWithPrivileges({ status: 'archived' });
+    await server.recordUse(fixture.member, fixture.privilege, { usageDate: '2024-01-15' });
+    await renderDetail(fixture);
 
     await pressButton(`Undo the use on ${formatFullDate('2024-01-15')}`);
     await pressButton('Undo use');
 
-    await waitForServerState(scenario.member, { usageEvents: [{ isReverted: true }] });
+    await waitForServerState(fixture.member, { usageEvents: [{ isReverted: true }] });
   });
 });
 
@@ -120,10 +120,10 @@ describe('amounts', () => {
 
 describe('earlier uses', () => {
   test("the default amount is the balance of the chosen date's period", async () => {
-    const scenario = await createMemberWithPrivileges(MONTHLY_CREDIT);
-    const { member, privilege } = scenario;
+    const fixture = await createMemberWithPrivileges(MONTHLY_CREDIT);
+    const { member, privilege } = fixture;
     await server.recordUse(member, privilege, { usageDate: '2024-04-02', amount: 300 });
-    await renderDetail(scenario);
+    await renderDetail(fixture);
 
     await pressMenuAction('Record an earlier use');
     await pickValue('Date used', '2024-04-20');
@@ -245,9 +245,9 @@ describe('kinds of benefit', () => {
   });
 
   test('an edited birthday moves the window', async () => {
-    const scenario = await createMemberWithPrivileges(BIRTHDAY_WINDOW);
-    await scenario.member.client.patch('/me', { birthDate: '1990-05-06' });
-    await renderDetail(scenario);
+    const fixture = await createMemberWithPrivileges(BIRTHDAY_WINDOW);
+    await fixture.member.client.patch('/me', { birthDate: '1990-05-06' });
+    await renderDetail(fixture);
 
     await saveMemberDate(/^Birthday, /, 'Birthday', '1990-05-22');
 

@@ -1,3 +1,5 @@
+const { chainSteps, createWheelStep, disconnectNetwork } = require('../steps');
+
 const login = 'sam@example.com';
 const createMember = (server) => server.createMember();
 const INCLUDE_LABEL = "Include organizations I haven't added";
@@ -10,10 +12,11 @@ async function openTab(phone, tabName) {
 async function openTravelWithOthers(phone) {
   await phone.pressControl('radio', 'Travel');
   await phone.pressControl('switch', INCLUDE_LABEL);
+  await createWheelStep(300)(phone);
   await phone.scrollToText('From other organizations');
 }
 
-async function searchText(phone, text) {
+async function searchBenefits(phone, text) {
   await phone.pressButton('Search');
   await phone.typeText('Search benefits', text);
 }
@@ -57,15 +60,18 @@ module.exports = [
   },
   ...buildTabScenarios('for-you', 'For You'),
   {
+    name: 'for-you-caught-up',
+    async login(server) {
+      const member = await server.createMember();
+      await server.addMembership(member, await server.createOrganization());
+      return member;
+    },
+    run: (phone) => openTab(phone, 'For You'),
+  },
+  {
     name: 'for-you-expired-offline',
     login,
-    async run(phone) {
-      await openTab(phone, 'For You');
-      await phone.setConnected(false);
-      await phone.page.mouse.move(160, 300);
-      await phone.page.waitForTimeout(500);
-      await phone.page.mouse.wheel(0, 700);
-    },
+    run: chainSteps((phone) => openTab(phone, 'For You'), disconnectNetwork, createWheelStep(560)),
   },
   { name: 'search-start', login, run: (phone) => phone.pressButton('Search') },
   ...[
@@ -77,7 +83,7 @@ module.exports = [
     ...scenario,
     login,
     async run(phone) {
-      await searchText(phone, text);
+      await searchBenefits(phone, text);
       await phone.waitForText(expectedText);
     },
   })),

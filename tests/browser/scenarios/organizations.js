@@ -1,3 +1,11 @@
+const {
+  chainSteps,
+  createPressStep,
+  createScrollStep,
+  createWaitStep,
+  disconnectNetwork,
+} = require('../steps');
+
 const login = 'sam@example.com';
 const SEARCH_LABEL = 'Search banks, insurers, shops';
 const LONG_NAME = 'Greater Willamette Valley Public Library and Museum Friends Association';
@@ -66,17 +74,6 @@ const loginWithChanges = (server) =>
   (changedMemberPromise ??= createMemberWithChangedOrganizations(server));
 const loginAsNewMember = (server) => server.createMember();
 
-/** Returns a `run` function that takes `steps` in order. */
-function runSteps(...steps) {
-  return async (phone) => {
-    for (const step of steps) await step(phone);
-  };
-}
-
-const press = (name) => (phone) => phone.pressButton(name);
-const waitForText = (text) => (phone) => phone.waitForText(text);
-const disconnectNetwork = (phone) => phone.setConnected(false);
-
 async function swipeRow({ page }) {
   const row = page.getByRole('button', { name: /^Alder Health,.*active$/ });
   await row.hover();
@@ -92,57 +89,65 @@ async function swipeRow({ page }) {
   await dispatchTouch('touchEnd');
 }
 
-const openMenu = runSteps(openOrganizations, press('Options for Larkfield Bank'));
-const chooseGoldTier = runSteps(
+const openMenu = chainSteps(openOrganizations, createPressStep('Options for Larkfield Bank'));
+const chooseGoldTier = chainSteps(
   (phone) => openTierSheet(phone, 'Larkfield Bank'),
   (phone) => phone.pressControl('radio', /^Gold/),
   (phone) => phone.typeText('Nickname (optional)', 'Everyday card'),
 );
-const searchWithoutMatch = runSteps(
+const searchWithoutMatch = chainSteps(
   (phone) => openSearch(phone, 'Ridgeline Union'),
-  waitForText('No match'),
+  createWaitStep('No match'),
 );
 
 module.exports = [
-  { name: 'organizations', login, run: runSteps(openOrganizations, waitForText('Everyday card')) },
-  { name: 'organizations-swipe', login, run: runSteps(openOrganizations, swipeRow) },
+  {
+    name: 'organizations',
+    login,
+    run: chainSteps(openOrganizations, createWaitStep('Everyday card')),
+  },
+  { name: 'organizations-swipe', login, run: chainSteps(openOrganizations, swipeRow) },
   { name: 'organizations-menu', login, run: openMenu },
-  { name: 'organizations-remove', login, run: runSteps(openMenu, press('Remove')) },
+  { name: 'organizations-remove', login, run: chainSteps(openMenu, createPressStep('Remove')) },
   { name: 'organizations-empty', login: loginAsNewMember, run: openOrganizations },
   { name: 'organizations-loading', login, pendingPath: '/catalog', run: openOrganizations },
   {
     name: 'organizations-error',
     login,
     failingPath: '/catalog',
-    run: runSteps(openOrganizations, waitForText('Retry')),
+    run: chainSteps(openOrganizations, createWaitStep('Retry')),
   },
   {
     name: 'organizations-offline',
     login,
-    run: runSteps(openOrganizations, waitForText('Everyday card'), disconnectNetwork),
+    run: chainSteps(openOrganizations, createWaitStep('Everyday card'), disconnectNetwork),
   },
   { name: 'organizations-changed', login: loginWithChanges, run: openOrganizations },
 
   { name: 'organization-detail', login, run: openDetail },
-  { name: 'organization-detail-edit', login, run: runSteps(openDetail, press('Edit tier')) },
+  {
+    name: 'organization-detail-edit',
+    login,
+    run: chainSteps(openDetail, createPressStep('Edit tier')),
+  },
   {
     name: 'organization-detail-branches',
     login,
-    run: runSteps(openDetail, (phone) => phone.scrollToText('See all')),
+    run: chainSteps(openDetail, createScrollStep('See all')),
   },
   {
     name: 'organization-detail-branches-error',
     login,
     failingPath: '/organizations/',
-    run: runSteps(openDetail, (phone) => phone.scrollToText('Retry loading')),
+    run: chainSteps(openDetail, createScrollStep('Retry loading')),
   },
   {
     name: 'organization-detail-not-added',
     login: createLongNameMember,
-    run: runSteps(
+    run: chainSteps(
       (phone) => openDetail(phone, LONG_NAME),
       removeOnAnotherPhone,
-      waitForText('Member benefits'),
+      createWaitStep('Member benefits'),
     ),
   },
   {
@@ -162,31 +167,42 @@ module.exports = [
   },
 
   { name: 'organization-branches', login, run: openBranches },
-  { name: 'organization-branches-offline', login, run: runSteps(openBranches, disconnectNetwork) },
+  {
+    name: 'organization-branches-offline',
+    login,
+    run: chainSteps(openBranches, disconnectNetwork),
+  },
 
-  { name: 'organization-add', login, run: runSteps(openSearch, waitForText('Bastion Mutual')) },
+  {
+    name: 'organization-add',
+    login,
+    run: chainSteps(openSearch, createWaitStep('Bastion Mutual')),
+  },
   { name: 'organization-add-loading', login, pendingPath: '/organizations', run: openSearch },
   {
     name: 'organization-add-error',
     login,
     failingPath: '/organizations',
-    run: runSteps(openSearch, waitForText('Retry')),
+    run: chainSteps(openSearch, createWaitStep('Retry')),
   },
   { name: 'organization-add-tier', login: loginAsNewMember, run: chooseGoldTier },
   {
     name: 'organization-add-offline',
     login: loginAsNewMember,
-    run: runSteps(chooseGoldTier, disconnectNetwork, press('Add Larkfield Bank')),
+    run: chainSteps(chooseGoldTier, disconnectNetwork, createPressStep('Add Larkfield Bank')),
   },
   {
     name: 'organization-add-long-name',
     login,
-    run: runSteps((phone) => openTierSheet(phone, LONG_NAME), press(`Add ${LONG_NAME}`)),
+    run: chainSteps(
+      (phone) => openTierSheet(phone, LONG_NAME),
+      createPressStep(`Add ${LONG_NAME}`),
+    ),
   },
   { name: 'organization-add-no-match', login, run: searchWithoutMatch },
   {
     name: 'organization-add-suggestion',
     login,
-    run: runSteps(searchWithoutMatch, press('Suggest an organization')),
+    run: chainSteps(searchWithoutMatch, createPressStep('Suggest an organization')),
   },
 ];

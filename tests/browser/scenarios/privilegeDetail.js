@@ -1,5 +1,7 @@
 const { randomUUID } = require('node:crypto');
 
+const { createPressStep, createScrollStep } = require('../steps');
+
 const DEMO_LOGIN = 'sam@example.com';
 const OFFER_URL = 'https://larkfield.example/offer';
 const CREDIT = { renewPeriod: 'monthly', isCredit: true, valueAmount: 5000 };
@@ -69,19 +71,12 @@ function buildLinkScenario(name, expectedText, options) {
   };
 }
 
-function pressButtons(...names) {
-  return async (phone) => {
-    for (const name of names) await phone.pressButton(name);
-  };
-}
-
-const scrollTo = (text) => (phone) => phone.scrollToText(text);
-const DINING = 'Monthly dining credit';
+const DINING_TITLE = 'Monthly dining credit';
 
 module.exports = [
-  buildDemoScenario('credit', DINING),
-  buildDemoScenario('credit-facts', DINING, scrollTo('Category')),
-  buildDemoScenario('credit-history', DINING, scrollTo('Show earlier uses')),
+  buildDemoScenario('credit', DINING_TITLE),
+  buildDemoScenario('credit-facts', DINING_TITLE, createScrollStep('Category')),
+  buildDemoScenario('credit-history', DINING_TITLE, createScrollStep('Show earlier uses')),
   buildDemoScenario('allowance', 'Airport lounge visits'),
   buildDemoScenario('used', 'A free drink every month'),
   buildDemoScenario('hidden', 'Pet insurance, 15% off'),
@@ -90,36 +85,40 @@ module.exports = [
     'Books, courses and conference tickets for your professional growth, paid by work',
   ),
   buildDemoScenario('requires-membership', 'Culture day pass'),
-  buildDemoScenario('terms', DINING, pressButtons(/^Full terms/)),
-  buildDemoScenario('menu', DINING, pressButtons('More actions')),
-  buildDemoScenario('report', DINING, pressButtons('More actions', 'Report as wrong or ended')),
-  buildDemoScenario('undo', DINING, pressButtons(/^Undo the use/)),
-  buildDemoScenario('amount', DINING, pressButtons('Mark as used')),
-  buildDemoScenario('amount-error', DINING, async (phone) => {
+  buildDemoScenario('terms', DINING_TITLE, createPressStep(/^Full terms/)),
+  buildDemoScenario('menu', DINING_TITLE, createPressStep('More actions')),
+  buildDemoScenario(
+    'report',
+    DINING_TITLE,
+    createPressStep('More actions', 'Report as wrong or ended'),
+  ),
+  buildDemoScenario('undo', DINING_TITLE, createPressStep(/^Undo the use/)),
+  buildDemoScenario('amount', DINING_TITLE, createPressStep('Mark as used')),
+  buildDemoScenario('amount-error', DINING_TITLE, async (phone) => {
     await phone.pressButton('Mark as used');
     await phone.typeText('Amount (USD)', '80');
     await phone.pressButton('Save');
   }),
-  buildDemoScenario('branches-error', DINING, (phone) => phone.scrollToText('Retry loading'), {
+  buildDemoScenario('branches-error', DINING_TITLE, createScrollStep('Retry loading'), {
     failingPath: '/organizations/',
   }),
-  buildDemoScenario('offline', DINING, async (phone) => {
+  buildDemoScenario('offline', DINING_TITLE, async (phone) => {
     await phone.setConnected(false);
     await phone.pressButton('Go to offer');
   }),
   buildOwnScenario(
     'marked',
     { renewPeriod: 'monthly', usesPerPeriod: 1 },
-    pressButtons('Mark as used'),
+    createPressStep('Mark as used'),
   ),
-  buildOwnScenario('earlier-use', {}, pressButtons('More actions', 'Record an earlier use')),
+  buildOwnScenario('earlier-use', {}, createPressStep('More actions', 'Record an earlier use')),
   buildOwnScenario('enrollment', { ...CREDIT, requiresEnrollment: true, promoCode: 'DINE-2FOR1' }),
   buildOwnScenario('missing-date', BIRTHDAY),
-  buildOwnScenario('birthday', BIRTHDAY, pressButtons('Add birthday')),
+  buildOwnScenario('birthday', BIRTHDAY, createPressStep('Add birthday')),
   buildOwnScenario('expired', { validTo: '2024-06-30' }),
   buildOwnScenario('archived', { status: 'archived' }),
   buildOwnScenario('other-tier', { eligibleTiers: ['Platinum'] }),
-  buildOwnScenario('broken-page', {}, pressButtons('Go to offer'), {
+  buildOwnScenario('broken-page', {}, createPressStep('Go to offer'), {
     services: { browser: { statusByUrl: { [OFFER_URL]: 404 } } },
   }),
   buildLinkScenario('loading', null, { pendingPath: '/privileges/' }),
