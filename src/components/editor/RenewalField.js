@@ -1,7 +1,7 @@
 import { useWatch } from 'react-hook-form';
 
-import { WrappingChipGroup } from './WrappingChipGroup';
 import { useRowField, useRowFormContext } from './rowFormContext';
+import { WrappingChipGroup } from './WrappingChipGroup';
 import { parseIntegerInput } from '../../domain/numberInput';
 import { describeRenewal, NAMED_RENEWALS } from '../../text/catalogLabels';
 import { Field } from '../ui/Field';

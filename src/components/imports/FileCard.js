@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     paddingVertical: SPACING.xxs,
   },
-  file: { flexGrow: 1, flexBasis: 200 },
+  file: { flexGrow: 1, flexBasis: '70%' },
   button: { marginRight: -SPACING.sm },
 });

@@ -67,7 +67,11 @@ export function ImportPreview({
           />
         )}
       </ProblemList>
-      <UnsavedInputGuard isActive={isUnconfirmed && !isImporting} />
+      <UnsavedInputGuard
+        isActive={isUnconfirmed && !isImporting}
+        title="Discard this import?"
+        message="You haven't confirmed it yet."
+      />
     </Screen>
   );
 }

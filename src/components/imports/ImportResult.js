@@ -10,6 +10,10 @@ const SKIPPED_ROWS_NOTE = 'Fix the skipped rows and import the file again. Nothi
 /** The last step. `report` is the `ImportOutput` of the confirmed `draft`. */
 export function ImportResult({ title, draft, report, onRestart, onDone }) {
   const { resource, organization, file } = draft;
+  const sentences = [
+    `From ${file.name} into ${organization.name}.`,
+    report.createdCount > 0 && IMPORT_TEXTS[resource].result,
+  ];
   const footer = (
     <ButtonRow>
       <Button variant="secondary" label="Import another" onPress={onRestart} />
@@ -23,7 +27,7 @@ export function ImportResult({ title, draft, report, onRestart, onDone }) {
           icon="checkmark-circle"
           tone="success"
           title={describeImportResult(resource, report)}
-          message={`From ${file.name} into ${organization.name}. ${IMPORT_TEXTS[resource].result}`}
+          message={sentences.filter(Boolean).join(' ')}
         />
         <ImportCounts report={report} note={report.skippedCount > 0 && SKIPPED_ROWS_NOTE} />
       </ProblemList>

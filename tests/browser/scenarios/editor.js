@@ -1,12 +1,9 @@
 const { randomUUID } = require('node:crypto');
 
-const login = 'editor@example.com';
-const LONG_TITLE =
-  'Complimentary airport lounge visits for you and one guest on international trips';
+const { createScenarioBuilder, LONG_TITLE, openCatalog } = require('../editorSteps');
 
 async function openList(phone, listLabel) {
-  await phone.pressButton('Settings');
-  await phone.pressButton('Catalog editor');
+  await openCatalog(phone);
   await phone.pressControl('radio', listLabel);
 }
 
@@ -32,7 +29,7 @@ async function openNewDraft(phone) {
   return privilege;
 }
 
-const buildScenario = (name, run, options) => ({ name: `editor-${name}`, login, run, ...options });
+const buildScenario = createScenarioBuilder('editor');
 
 module.exports = [
   ...['Organizations', 'Campaigns', 'Privileges', 'Branches'].map((listLabel) =>

@@ -1,6 +1,7 @@
 const { randomUUID } = require('node:crypto');
 
-const login = 'editor@example.com';
+const { createScenarioBuilder, openCatalog } = require('../editorSteps');
+
 const HEADER = 'Store Name,Street,City,ZIP,LAT,LNG,Phone';
 
 const buildFile = (name, ...lines) => ({ name, content: lines.join('\n') });
@@ -26,8 +27,7 @@ const DATE_FILE = buildFile(
 );
 
 async function openImport(phone) {
-  await phone.pressButton('Settings');
-  await phone.pressButton('Catalog editor');
+  await openCatalog(phone);
   await phone.pressButton('Import a spreadsheet');
 }
 
@@ -54,7 +54,7 @@ async function previewStores(phone, options) {
   await phone.waitForText('Import 410 rows, skip 2');
 }
 
-const buildScenario = (name, run, options) => ({ name: `import-${name}`, login, run, ...options });
+const buildScenario = createScenarioBuilder('import');
 
 module.exports = [
   buildScenario('setup', async (phone) => {

@@ -1,10 +1,7 @@
-const login = 'editor@example.com';
-const LONG_TITLE =
-  'Complimentary airport lounge visits for you and one guest on international trips';
+const { createScenarioBuilder, LONG_TITLE, openCatalog } = require('../editorSteps');
 
 async function openReview(phone) {
-  await phone.pressButton('Settings');
-  await phone.pressButton('Catalog editor');
+  await openCatalog(phone);
   await phone.pressButton(/ to review|^Review list/);
 }
 
@@ -16,7 +13,7 @@ function editReviewPages({ page }, editPage) {
   });
 }
 
-const buildScenario = (name, run, options) => ({ name: `review-${name}`, login, run, ...options });
+const buildScenario = createScenarioBuilder('review');
 
 module.exports = [
   ...['All', 'Suggestions', 'Unchecked'].map((filterLabel) =>
