@@ -1,5 +1,15 @@
 import { format } from 'node:util';
 
+import { timeoutManager } from '@tanstack/react-query';
+
+// A cancelled query keeps the timer of its retry delay, which would hold Jest's worker open.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
 const consoleMessages = [];
 
 beforeEach(() => {
