@@ -7,7 +7,7 @@ import { describeError, describeFieldError } from '../../text/errors';
  *
  * @param messageByCode A message, or a function of the error's `params`, for the route's own codes.
  */
-export function showServerError(form, error, messageByCode = {}) {
+function showServerError(form, error, messageByCode = {}) {
   const fieldErrors = Object.entries(error.fieldErrors ?? {});
   for (const [path, fieldError] of fieldErrors) {
     const override = messageByCode[fieldError.code];

@@ -31,7 +31,7 @@ export function NextPageStatus({ query }) {
   );
 }
 
-export function requestNextPage(query) {
+function requestNextPage(query) {
   if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) query.fetchNextPage();
 }
 
