@@ -45,7 +45,11 @@ class Application(APIFlask):
 
 def create_app(settings: Settings, gateways: Gateways) -> APIFlask:
     app = Application(
-        "perkbell", title="Perkbell API", version="1.0.0", enable_openapi=False, static_folder=None
+        "perkbell",
+        title="Perkbell API",
+        version="1.0.0",
+        enable_openapi=False,
+        static_folder=None,  # type: ignore[arg-type]
     )
     app.config.update(build_flask_config(settings))
     app.wsgi_app = ProxyFix(  # type: ignore[method-assign]

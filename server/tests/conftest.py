@@ -1,6 +1,10 @@
 """Fixtures: the application on a temporary database that the migrations build."""
 
+import socket
+from datetime import UTC, datetime
+
 import pytest
+import time_machine
 from flask_migrate import upgrade
 
 from dev.databases import create_temporary_storage
@@ -12,6 +16,15 @@ from perkbell.domain.enums import Role
 from perkbell.extensions import db, limiter
 from perkbell.gateways.interfaces import register_gateways
 from tests.support.clients import IsolatedClient, create_signed_in_client
+
+START_TIME = datetime(2027, 3, 10, 12, tzinfo=UTC)
+
+
+@pytest.fixture(autouse=True)
+def clock():
+    """Runs from `START_TIME`, so that no test depends on the date or crosses midnight."""
+    with time_machine.travel(START_TIME):
+        yield
 
 
 @pytest.fixture(scope="session")
@@ -76,3 +89,11 @@ def editor(app):
 @pytest.fixture
 def editor_client(editor):
     return create_signed_in_client(editor)
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that this test owns and that refuses connections."""
+    with socket.socket() as bound_socket:
+        bound_socket.bind(("127.0.0.1", 0))
+        yield bound_socket.getsockname()[1]

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from perkbell.clock import get_now
 from perkbell.extensions import db
@@ -23,6 +23,18 @@ from perkbell.task_queue import enqueue_task
 
 FINISH_DELETION_TASK = "accounts.finish_deletion"
 
+# One statement, because each costs a round trip. States and usage events cascade from memberships.
+DELETE_MEMBER_ROWS = (
+    delete(VerificationCode)
+    .where(VerificationCode.recipient.in_([bindparam("email"), bindparam("phone")]))
+    .add_cte(
+        *(
+            delete(model).filter_by(user_id=bindparam("user_id")).cte()
+            for model in (Membership, Reminder, OfferClickEvent, Feedback)
+        )
+    )
+)
+
 
 def disable_profile(profile: Profile) -> None:
     """Also clear what identifies the member, which frees the email and the phone at once."""
@@ -34,13 +46,10 @@ def disable_profile(profile: Profile) -> None:
 
 def request_deletion(profile: Profile) -> DeletionRequest:
     begin_member_change(profile)
-    recipients = [profile.email, profile.phone]
-    disable_profile(profile)
+    parameters = {"user_id": profile.id, "email": profile.email, "phone": profile.phone}
+    db.session.connection().execute(DELETE_MEMBER_ROWS, parameters)
     session_ids = delete_member_sessions(profile.id)
-    db.session.execute(delete(VerificationCode).where(VerificationCode.recipient.in_(recipients)))
-    # States and usage events cascade from memberships.
-    for model in (Membership, Reminder, OfferClickEvent, Feedback):
-        db.session.execute(delete(model).filter_by(user_id=profile.id))
+    disable_profile(profile)
     deletion_request = DeletionRequest(user_id=profile.id)
     db.session.add(deletion_request)
     db.session.commit()

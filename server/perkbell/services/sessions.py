@@ -22,6 +22,14 @@ SELECT_SESSION_PROFILE = (
     .join(AuthSession)
     .where(AuthSession.id == bindparam("session_id"), Profile.disabled_at.is_(None))
 )
+DELETE_MEMBER_SESSIONS = (
+    delete(AuthSession)
+    .where(
+        AuthSession.user_id == bindparam("user_id"),
+        AuthSession.id.is_distinct_from(bindparam("kept_session_id")),
+    )
+    .returning(AuthSession.id)
+)
 
 
 def create_session(profile: Profile) -> SessionOutput:
@@ -54,10 +62,8 @@ def load_session_profile(session_id: UUID, user_id: UUID) -> Profile:
 
 def delete_member_sessions(user_id: UUID, kept_session_id: UUID | None = None) -> list[UUID]:
     """Return the deleted IDs. The caller commits, then passes them to `close_session_sockets`."""
-    statement = delete(AuthSession).where(
-        AuthSession.user_id == user_id, AuthSession.id.is_distinct_from(kept_session_id)
-    )
-    return list(db.session.scalars(statement.returning(AuthSession.id)))
+    parameters = {"user_id": user_id, "kept_session_id": kept_session_id}
+    return list(db.session.scalars(DELETE_MEMBER_SESSIONS, parameters))
 
 
 def revoke_session(session_id: UUID) -> None:

@@ -1,19 +1,9 @@
-import socket
-
 import pytest
 from redis import ConnectionPool
 
 from perkbell.extensions import limiter
 from perkbell.signal_bus import get_signal_bus
 from perkbell.tasks.celery_app import create_celery_app
-
-
-@pytest.fixture
-def closed_port():
-    """A loopback port that this test owns and that refuses connections."""
-    with socket.socket() as bound_socket:
-        bound_socket.bind(("127.0.0.1", 0))
-        yield bound_socket.getsockname()[1]
 
 
 @pytest.fixture

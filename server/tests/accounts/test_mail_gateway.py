@@ -1,4 +1,3 @@
-import socket
 import ssl
 import subprocess
 from contextlib import ExitStack
@@ -11,6 +10,7 @@ from aiosmtpd.controller import Controller
 
 from perkbell.gateways.interfaces import DeliveryError, MailMessage
 from perkbell.gateways.mail import SmtpMailGateway
+from tests.operations.processes import find_free_port
 
 SENDER = "Perkbell <hello@example.com>"
 REFUSED_RECIPIENT = "refused@example.com"
@@ -33,8 +33,7 @@ def start_smtp_server(app, monkeypatch):
     """Return a function that starts a server, points Flask-Mail at it and returns its inbox."""
 
     def start_server(tls_context=None):
-        with socket.create_server(("127.0.0.1", 0)) as probe_socket:
-            port = probe_socket.getsockname()[1]
+        port = find_free_port()
         controller = Controller(RecordingHandler(), "127.0.0.1", port, tls_context=tls_context)
         controller.start()
         exit_stack.callback(controller.stop)

@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import text
 
 from dev.factories import PASSWORD, ProfileFactory
+from perkbell import threads
 from perkbell.extensions import db
 from perkbell.services import password_sign_in, passwords, sessions
 from tests.operations.processes import wait_until
@@ -163,11 +164,11 @@ def test_phone_account_cannot_change_a_password(app):
 def test_no_database_connection_is_held_while_hashing(client, member, code, monkeypatch):
     transaction_states = []
 
-    def get_hub(get_real_hub=passwords.get_hub):
+    def get_hub(get_real_hub=threads.get_hub):
         transaction_states.append(db.session().in_transaction())
         return get_real_hub()
 
-    monkeypatch.setattr(passwords, "get_hub", get_hub)
+    monkeypatch.setattr(threads, "get_hub", get_hub)
 
     register_member(client, UNKNOWN_EMAIL)
     sign_in(client, member.email)

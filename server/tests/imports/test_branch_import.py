@@ -3,7 +3,7 @@ from functools import partial
 from io import BytesIO
 
 from dev.factories import BranchFactory, PrivilegeFactory
-from perkbell.models import Branch
+from perkbell.models import Branch, Organization
 from perkbell.models.editorial import CatalogChange
 from tests.support.clients import get_field_error_codes, run_concurrently
 from tests.support.database import list_rows, record_queries
@@ -30,7 +30,7 @@ def test_new_branch_is_published_with_all_privileges(import_branches):
     assert (branch.status, branch.has_all_privileges, branch.version) == ("published", True, 1)
 
 
-def test_dry_run_describes_the_file_and_saves_nothing(import_branches):
+def test_dry_run_describes_the_columns(import_branches):
     content = "Store Name,ZIP,City,Street,LAT,LNG,Phone\nMill,97201,Portland,1 Mill St,45.5,-122.6,"
 
     response = import_branches(content, dryRun="true")
@@ -42,8 +42,21 @@ def test_dry_run_describes_the_file_and_saves_nothing(import_branches):
         "lat": ["LAT"],
         "lon": ["LNG"],
     }
+
+
+def test_dry_run_counts_rows_and_saves_nothing(import_branches):
+    response = import_branches(HEADER + MILL_ROW, dryRun="true")
+
     assert (response.json["rowCount"], response.json["createdCount"]) == (1, 1)
     assert list_rows(Branch) == []
+
+
+def test_import_of_branches_keeps_the_catalog_revision(import_branches, organization):
+    expected_revision = organization.catalog_revision
+
+    import_branches(HEADER + MILL_ROW)
+
+    assert list_rows(Organization)[0].catalog_revision == expected_revision
 
 
 def test_same_file_twice_adds_and_changes_nothing(import_branches):

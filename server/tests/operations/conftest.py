@@ -6,6 +6,11 @@ from dev.socket_client import SocketClient
 
 
 @pytest.fixture
+def clock():
+    """The real time, which the child processes read too."""
+
+
+@pytest.fixture
 def open_socket():
     clients = []
 

@@ -3,10 +3,11 @@
 import sys
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import delete, text
 
 from dev.factories import MembershipFactory, OrganizationFactory, ProfileFactory
 from perkbell.extensions import db
+from perkbell.models import AuthSession
 from perkbell.services.changes import commit_catalog_change
 from perkbell.services.live_updates import send_member_event
 from perkbell.services.sessions import create_session
@@ -72,7 +73,9 @@ def test_socket_without_valid_token_is_refused(socket_server, open_socket, auth)
 
 
 def test_socket_with_revoked_token_is_refused(socket_server, open_socket, token):
-    socket_server.send_request("POST", "/auth/logout", token)
+    # Not by signing out, whose signal could arrive during the handshake and close the socket.
+    db.session.execute(delete(AuthSession))
+    db.session.commit()
 
     client = open_socket(socket_server, {"token": token})
 

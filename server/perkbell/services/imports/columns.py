@@ -45,7 +45,7 @@ def name_columns(headers: list[str]) -> list[str]:
     ]
 
 
-def holds_foreign_ids(column_index: int, sample_rows: list[Row]) -> bool:
+def has_foreign_ids(column_index: int, sample_rows: list[Row]) -> bool:
     """An "ID" column of store numbers is the organization's own, and identifies nothing here."""
     cells = [row.cells[column_index] for row in sample_rows if column_index < len(row.cells)]
     return any(cells) and not any(UUID_PATTERN.fullmatch(cell) for cell in cells)
@@ -69,7 +69,7 @@ def detect_mapping(
     mapping[ID_FIELD.name] = [
         column
         for column in mapping[ID_FIELD.name]
-        if not holds_foreign_ids(columns.index(column), sample_rows)
+        if not has_foreign_ids(columns.index(column), sample_rows)
     ]
     return {name: field_columns for name, field_columns in mapping.items() if field_columns}
 

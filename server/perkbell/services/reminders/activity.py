@@ -7,7 +7,7 @@ from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import any_, or_, select
+from sqlalchemy import any_, null, or_, select, union_all
 
 from perkbell.domain.period import PrivilegeRule
 from perkbell.domain.status import Evaluation, Usage, evaluate_privilege
@@ -20,21 +20,29 @@ ActivityKey = tuple[UUID, UUID]
 
 MEMBERSHIP_IDS = bind_uuid_array("membership_ids")
 PRIVILEGE_IDS = bind_uuid_array("privilege_ids")
-SELECT_MUTED_STATES = select(
-    UserPrivilegeState.user_id, UserPrivilegeState.privilege_id, UserPrivilegeState.dismissed
-).where(
-    UserPrivilegeState.membership_id == any_(MEMBERSHIP_IDS),
-    or_(UserPrivilegeState.dismissed, ~UserPrivilegeState.remind),
-)
 SELECT_USAGE_EVENTS = select(
     UsageEvent.user_id,
     UsageEvent.privilege_id,
+    null().label("dismissed"),
     UsageEvent.usage_date,
     UsageEvent.amount,
     UsageEvent.is_reverted,
 ).where(
     UsageEvent.membership_id == any_(MEMBERSHIP_IDS), UsageEvent.privilege_id == any_(PRIVILEGE_IDS)
 )
+SELECT_MUTED_STATES = select(
+    UserPrivilegeState.user_id,
+    UserPrivilegeState.privilege_id,
+    UserPrivilegeState.dismissed,
+    null(),
+    null(),
+    null(),
+).where(
+    UserPrivilegeState.membership_id == any_(MEMBERSHIP_IDS),
+    or_(UserPrivilegeState.dismissed, ~UserPrivilegeState.remind),
+)
+# One round trip, because every write of a member runs it. A state's row has no `usage_date`.
+SELECT_ACTIVITY = union_all(SELECT_USAGE_EVENTS, SELECT_MUTED_STATES)
 
 
 class Entitlement(NamedTuple):
@@ -75,12 +83,16 @@ def load_activity(entitlements: Collection[Entitlement]) -> Activity:
     activity = Activity()
     if not entitlements:
         return activity
-    parameters = {"membership_ids": list({item.membership_id for item in entitlements})}
-    for user_id, privilege_id, dismissed in db.session.execute(SELECT_MUTED_STATES, parameters):
-        activity.muted_keys.add((user_id, privilege_id))
-        if dismissed:
-            activity.dismissed_keys.add((user_id, privilege_id))
-    parameters["privilege_ids"] = list({item.privilege_id for item in entitlements})
-    for event in db.session.execute(SELECT_USAGE_EVENTS, parameters).all():
-        activity.usages_by_key[event.user_id, event.privilege_id].append(event)
+    parameters = {
+        "membership_ids": {item.membership_id for item in entitlements},
+        "privilege_ids": {item.privilege_id for item in entitlements},
+    }
+    for row in db.session.connection().execute(SELECT_ACTIVITY, parameters).all():
+        key = (row.user_id, row.privilege_id)
+        if row.usage_date:
+            activity.usages_by_key[key].append(row)
+        else:
+            activity.muted_keys.add(key)
+            if row.dismissed:
+                activity.dismissed_keys.add(key)
     return activity

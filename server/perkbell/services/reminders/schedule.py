@@ -59,7 +59,7 @@ def load_entitlements(
     elif org_id:
         statement = SELECT_ORGANIZATION_ENTITLEMENTS
     user_id, birth_date = profile.id, profile.birth_date
-    rows = db.session.execute(
+    rows = db.session.connection().execute(
         statement, {"user_id": user_id, "privilege_id": privilege_id, "org_id": org_id}
     )
     entitlements = []

@@ -80,7 +80,7 @@ def load_member_rows(
         "privilege_id": privilege_id,
         "org_id": org_id,
     }
-    return db.session.execute(statement, parameters).all()
+    return db.session.connection().execute(statement, parameters).all()
 
 
 def store_reminders(
@@ -102,7 +102,7 @@ def store_reminders(
     update_rows(obsolete_ids, status=ReminderStatus.CANCELLED)
     if unstored_by_key:
         rows_json = to_json([item._asdict() for item in unstored_by_key.values()]).decode()
-        db.session.execute(UPSERT_ROWS, {"rows": rows_json, "now": now})
+        db.session.connection().execute(UPSERT_ROWS, {"rows": rows_json, "now": now})
 
 
 def reschedule_member(
