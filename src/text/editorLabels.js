@@ -68,6 +68,13 @@ export function getRowName(row) {
   return row.title ?? row.name;
 }
 
+/** Returns why choosing `row` in a picker may show members nothing, or else null. */
+export function describeRowOption({ status, channels }) {
+  const statusLabel = status !== 'published' && PUBLICATION_STATUSES[status].label;
+  const isOnlineOnly = channels && !channels.includes('in_store');
+  return joinDetails(statusLabel, isOnlineOnly && 'Online only') || null;
+}
+
 function describeTransition(previousStatus, status) {
   if (status === 'archived') return previousStatus === 'archived' ? 'saved' : 'archived';
   const verb = previousStatus === 'archived' ? 'restored' : 'saved';

@@ -1,4 +1,4 @@
-import { describeSaveResult } from './editorLabels';
+import { describeRowOption, describeSaveResult } from './editorLabels';
 
 test.each([
   ['draft', 'draft', 'saved as a draft'],
@@ -12,4 +12,12 @@ test.each([
   expect(describeSaveResult(previousStatus, { title: 'Lounge', status })).toBe(
     `“Lounge” ${expected}`,
   );
+});
+
+test.each([
+  [{ status: 'published' }, null],
+  [{ status: 'published', channels: ['online', 'in_store'] }, null],
+  [{ status: 'draft', channels: ['online'] }, 'Draft · Online only'],
+])('a picker describes the row %j as %j', (row, expected) => {
+  expect(describeRowOption(row)).toBe(expected);
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { ShowMoreButton } from './ShowMoreButton';
 import { useEditorRows } from '../../queries/editor';
-import { getRowName, PUBLICATION_STATUSES } from '../../text/editorLabels';
+import { describeRowOption, getRowName } from '../../text/editorLabels';
 import { OrganizationLogo } from '../organizations/OrganizationLogo';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -19,7 +19,7 @@ function RowOption({ row, role, isSelected, onPress }) {
       aria-checked={isSelected}
       leading={!row.orgId && <OrganizationLogo organization={row} size={38} />}
       title={getRowName(row)}
-      subtitle={row.status === 'published' ? null : PUBLICATION_STATUSES[row.status].label}
+      subtitle={describeRowOption(row)}
       trailing={
         <Icon
           name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
