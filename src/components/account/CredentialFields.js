@@ -35,7 +35,7 @@ export function EmailField(fieldProps) {
       name="email"
       label="Email"
       icon="mail-outline"
-      placeholder="name@example.com"
+      placeholder="you@example.com"
       rules={EMAIL_RULES}
       keyboardType="email-address"
       autoComplete="email"

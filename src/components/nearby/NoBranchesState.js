@@ -1,16 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { findWiderRadius } from '../../domain/nearby';
+import { describeError } from '../../text/errors';
 import { formatDistance } from '../../text/nearby';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
+import { useAsyncAction } from '../ui/QueryState';
 
 /** A banner, because an `EmptyState` would have its button below the half-open sheet. */
-function Notice({ title, message, ...buttonProps }) {
+function Notice({ tone = 'neutral', icon = 'storefront-outline', title, message, ...buttonProps }) {
   return (
-    <Banner tone="neutral" icon="storefront-outline" title={title} message={message}>
+    <Banner tone={tone} icon={icon} title={title} message={message}>
       <Button isCompact {...buttonProps} />
     </Banner>
+  );
+}
+
+export function BranchesErrorState({ query }) {
+  const [isRetrying, retry] = useAsyncAction(query.refetch);
+  return (
+    <Notice
+      tone="urgent"
+      icon="alert-circle"
+      title="This didn't load"
+      message={describeError(query.error)}
+      label="Retry"
+      isLoading={isRetrying}
+      onPress={retry}
+    />
   );
 }
 

@@ -185,7 +185,7 @@ describe('empty and failed states', () => {
     const { network } = await renderApp({ member });
     network.failRequests('/nearby', 400);
     await pressTab('Nearby');
-    await findHeading("This didn't load");
+    await screen.findByText("This didn't load");
 
     network.setInterceptor((config, forwardRequest) => forwardRequest(config));
     await pressButton('Retry');

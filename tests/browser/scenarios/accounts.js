@@ -1,5 +1,7 @@
 const { randomInt, randomUUID } = require('node:crypto');
 
+const { createPressStep } = require('../steps');
+
 const login = 'sam@example.com';
 const createMember = (fields) => (server) => server.createMember(fields);
 const createNewMember = createMember({ isOnboarded: false });
@@ -15,13 +17,6 @@ async function requestPhoneCode(phone) {
   await phone.typeText('Phone number', `(415) 555-${randomInt(1000, 10_000)}`);
   await phone.pressButton('Send code');
   await phone.waitForText('Check your messages');
-}
-
-/** Returns a `run` that presses each of `buttonNames` in order. */
-function pressButtons(...buttonNames) {
-  return async (phone) => {
-    for (const name of buttonNames) await phone.pressButton(name);
-  };
 }
 
 module.exports = [
@@ -41,7 +36,7 @@ module.exports = [
       await phone.waitForText('Needs connection');
     },
   },
-  { name: 'auth-register', run: pressButtons('New here? Create an account') },
+  { name: 'auth-register', run: createPressStep('New here? Create an account') },
   { name: 'auth-phone', run: (phone) => phone.pressTab('By phone') },
   {
     name: 'auth-code',
@@ -58,12 +53,12 @@ module.exports = [
       await phone.waitForText('attempts left');
     },
   },
-  { name: 'auth-forgot-password', run: pressButtons('Forgot password?') },
+  { name: 'auth-forgot-password', run: createPressStep('Forgot password?') },
   {
     name: 'auth-reset-password',
     async run(phone) {
       await phone.typeText('Email', `${randomUUID().slice(0, 8)}@example.com`);
-      await pressButtons('Forgot password?', 'Send code')(phone);
+      await createPressStep('Forgot password?', 'Send code')(phone);
       await phone.waitForText('Check your email');
     },
   },
@@ -72,13 +67,13 @@ module.exports = [
     login: createNewMember,
     run: (phone) => phone.waitForText('Get started'),
   },
-  { name: 'onboarding-reminders', login: createNewMember, run: pressButtons('Get started') },
+  { name: 'onboarding-reminders', login: createNewMember, run: createPressStep('Get started') },
   {
     name: 'onboarding-location',
     login: createNewMember,
-    run: pressButtons('Get started', 'Not now'),
+    run: createPressStep('Get started', 'Not now'),
   },
-  { name: 'settings', login, run: pressButtons('Settings') },
+  { name: 'settings', login, run: createPressStep('Settings') },
   {
     name: 'settings-privacy',
     login,
@@ -93,7 +88,7 @@ module.exports = [
       role: 'editor',
       displayName: 'Maximiliana Wolkenstein-Rodenegg de la Fuente y Montenegro',
     }),
-    run: pressButtons('Settings'),
+    run: createPressStep('Settings'),
   },
   {
     name: 'settings-offline',
@@ -119,26 +114,26 @@ module.exports = [
       await phone.pressButton(/^Free coin counting/);
       await phone.setConnected(false);
       await phone.pressControl('switch', 'Remind me');
-      await pressButtons('Back', 'Settings', 'Sign out')(phone);
+      await createPressStep('Back', 'Settings', 'Sign out')(phone);
     },
   },
   {
     name: 'settings-account-offline',
     login: createMember(),
     async run(phone) {
-      await pressButtons('Settings', /^Account,/)(phone);
+      await createPressStep('Settings', /^Account,/)(phone);
       await phone.setConnected(false);
       await phone.typeText('Name', 'Ada');
       await phone.pressButton('Save');
       await phone.waitForText('Needs connection');
     },
   },
-  { name: 'settings-delete', login, run: pressButtons('Settings', 'Delete my data') },
-  { name: 'settings-account', login, run: pressButtons('Settings', /^Account,/) },
+  { name: 'settings-delete', login, run: createPressStep('Settings', 'Delete my data') },
+  { name: 'settings-account', login, run: createPressStep('Settings', /^Account,/) },
   {
     name: 'settings-change-password',
     login,
-    run: pressButtons('Settings', /^Account,/, 'Change password'),
+    run: createPressStep('Settings', /^Account,/, 'Change password'),
   },
   {
     name: 'settings-confirm-email',

@@ -39,8 +39,8 @@ async function expandSheet({ page }) {
   await page.waitForTimeout(ANIMATION_MILLISECONDS);
 }
 
-async function showOnMap(phone) {
-  await phone.pressButton('Sports massage');
+async function showOnMap(phone, title) {
+  await phone.pressButton(title);
   await phone.pressButton(/Show on map/);
   await phone.page.getByRole('button', { name: /^Remove filter/ }).waitFor();
 }
@@ -76,7 +76,20 @@ module.exports = [
       await page.mouse.up();
     },
   }),
-  buildScenario('filtered', RESULTS_TEXT, { steps: showOnMap }),
+  buildScenario('filtered', RESULTS_TEXT, { steps: (phone) => showOnMap(phone, 'Sports massage') }),
+  buildScenario('filter-error', RESULTS_TEXT, {
+    login: createLogin([{ title: 'Free refill' }], [{}]),
+    failingPath: '/privileges/',
+    async steps(phone) {
+      await showOnMap(phone, 'Free refill');
+      const { client } = phone.member;
+      const [membership] = (await client.get('/memberships')).items;
+      await client.delete(`/memberships/${membership.id}`);
+      await phone.setConnected(false);
+      await phone.setConnected(true);
+      await phone.waitForText("This didn't load");
+    },
+  }),
   buildScenario('city-picker', RESULTS_TEXT, {
     steps: (phone) => phone.pressButton('Near you. Choose a city'),
   }),
