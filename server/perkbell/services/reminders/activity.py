@@ -7,7 +7,7 @@ from datetime import date
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import any_, null, or_, select, union_all
+from sqlalchemy import Executable, any_, null, or_, select, union_all
 
 from perkbell.domain.period import PrivilegeRule
 from perkbell.domain.status import Evaluation, Usage, evaluate_privilege
@@ -42,7 +42,7 @@ SELECT_MUTED_STATES = select(
     or_(UserPrivilegeState.dismissed, ~UserPrivilegeState.remind),
 )
 # One round trip, because every write of a member runs it. A state's row has no `usage_date`.
-SELECT_ACTIVITY = union_all(SELECT_USAGE_EVENTS, SELECT_MUTED_STATES)
+SELECT_ACTIVITY: Executable = union_all(SELECT_USAGE_EVENTS, SELECT_MUTED_STATES)
 
 
 class Entitlement(NamedTuple):
