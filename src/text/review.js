@@ -51,14 +51,10 @@ export function getReviewTitle({ feedback, privilege }) {
   return privilege?.title ?? feedback.organizationName;
 }
 
-function describeReviewDate({ feedback, privilege }, today) {
+export function describeReviewDate({ feedback, privilege }, today) {
   if (feedback) return `Sent ${formatDate(toCalendarDate(new Date(feedback.createdAt)), today)}`;
   const { verificationDate } = privilege;
   return verificationDate ? `Checked ${formatDate(verificationDate, today)}` : 'Never checked';
-}
-
-export function describeReviewItem(item, today) {
-  return joinDetails(item.privilege?.organization.name, describeReviewDate(item, today));
 }
 
 export function describeClearFailure(error) {

@@ -8,7 +8,7 @@ import { showToast } from '../../store/toastStore';
 import { PUBLICATION_STATUSES } from '../../text/editorLabels';
 import {
   describeClearFailure,
-  describeReviewItem,
+  describeReviewDate,
   getReviewReason,
   getReviewTitle,
   REVIEW_TYPES,
@@ -54,9 +54,11 @@ export function ReviewCard({ item, onFix, onOpenOffer }) {
         )}
         <View accessible style={styles.texts}>
           <AppText variant="cardTitle">{title}</AppText>
-          <AppText variant="small" color="secondary">
-            {describeReviewItem(item, today)}
-          </AppText>
+          {privilege && (
+            <AppText variant="small" color="secondary">
+              {privilege.organization.name}
+            </AppText>
+          )}
         </View>
         {privilege && (
           <IconButton
@@ -71,6 +73,9 @@ export function ReviewCard({ item, onFix, onOpenOffer }) {
       <View style={styles.pills}>
         <Pill {...getReviewReason(item)} />
         {privilege?.status === 'archived' && <Pill {...PUBLICATION_STATUSES.archived} />}
+        <AppText variant="caption" color="muted">
+          {describeReviewDate(item, today)}
+        </AppText>
       </View>
       {feedback?.comment ? (
         <AppText color="secondary" style={styles.comment}>
@@ -103,8 +108,8 @@ export function ReviewCard({ item, onFix, onOpenOffer }) {
 const useStyles = createThemedStyles((colors) => ({
   card: { gap: SPACING.md },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.md },
-  texts: { flex: 1 },
+  texts: { flex: 1, alignSelf: 'center' },
   offerButton: { marginHorizontal: -SPACING.sm },
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
   comment: { padding: SPACING.md, borderRadius: RADIUS.tile, backgroundColor: colors.page },
 }));
