@@ -48,3 +48,8 @@ export function describeCampaignEnd({ endsAt }, today) {
   if (endsAt === null) return 'ongoing';
   return endsAt === today ? 'ends today' : `until ${formatDate(endsAt, today)}`;
 }
+
+/** @param privilegeId Undefined for the branches of a whole organization. */
+export function describeMissingBranches(privilegeId) {
+  return `${privilegeId ? 'The' : 'Each'} benefit's terms say where you can use it.`;
+}

@@ -2,6 +2,9 @@ import { BenefitRow } from './BenefitRow';
 import { SyncedList } from './SyncedList';
 
 /** A `SyncedList` whose rows are benefits. */
-export function BenefitList(listProps) {
-  return <SyncedList renderRow={(benefit) => <BenefitRow benefit={benefit} />} {...listProps} />;
+export function BenefitList({ hasOrganizationNames, ...listProps }) {
+  const renderRow = (benefit) => (
+    <BenefitRow benefit={benefit} hasOrganizationName={hasOrganizationNames} />
+  );
+  return <SyncedList renderRow={renderRow} {...listProps} />;
 }

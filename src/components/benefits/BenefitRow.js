@@ -28,7 +28,7 @@ function describeValue(benefit) {
 }
 
 /** The row's content. `note` replaces the rule summary, as a reason for a recommendation does. */
-export function BenefitCard({ benefit, note, onPress }) {
+export function BenefitCard({ benefit, note, hasOrganizationName = true, onPress }) {
   const { privilege, organization, remainingAmount } = benefit;
   const pills = listPills(benefit);
   const valueText = describeValue(benefit);
@@ -73,9 +73,11 @@ export function BenefitCard({ benefit, note, onPress }) {
               <Pill key={pill.label} {...pill} />
             ))}
           </View>
-          <AppText variant="caption" color="muted" numberOfLines={1} style={styles.organization}>
-            {organization.name}
-          </AppText>
+          {hasOrganizationName && (
+            <AppText variant="caption" color="muted" numberOfLines={1} style={styles.organization}>
+              {organization.name}
+            </AppText>
+          )}
         </View>
       </View>
     </Card>
@@ -83,10 +85,10 @@ export function BenefitCard({ benefit, note, onPress }) {
 }
 
 /** A benefit in a list. It opens Privilege Detail, and renders again only if `benefit` changes. */
-export const BenefitRow = memo(function BenefitRow({ benefit, note }) {
+export const BenefitRow = memo(function BenefitRow({ benefit, ...cardProps }) {
   const navigation = useNavigation();
   const openDetail = () => navigation.navigate('PrivilegeDetail', { privilegeId: benefit.id });
-  return <BenefitCard benefit={benefit} note={note} onPress={openDetail} />;
+  return <BenefitCard benefit={benefit} onPress={openDetail} {...cardProps} />;
 });
 
 const styles = StyleSheet.create({

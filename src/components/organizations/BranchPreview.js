@@ -4,6 +4,7 @@ import { BranchRow } from './BranchRow';
 import { useBranches } from '../../queries/branches';
 import { formatCount } from '../../text/counts';
 import { describeError } from '../../text/errors';
+import { describeMissingBranches } from '../../text/organizations';
 import { Button } from '../ui/Button';
 import { ListRow, RowGroup } from '../ui/ListRow';
 import { Skeleton } from '../ui/Skeleton';
@@ -36,7 +37,7 @@ export function BranchPreview({ orgId, privilegeId }) {
         <ListRow
           icon="storefront-outline"
           title="No branches listed"
-          subtitle="The offer's page may say where to go."
+          subtitle={describeMissingBranches(privilegeId)}
         />
       )}
       {items.slice(0, PREVIEW_BRANCH_COUNT).map((branch) => (

@@ -84,7 +84,7 @@ function MembershipSheet({ orgId, initialOrganization, membership, onSave, onClo
             name="nickname"
             rules={buildFieldRules(NICKNAME_LIMITS)}
             label="Nickname (optional)"
-            placeholder="A name that helps you spot it"
+            placeholder="Work card"
             characterLimit={NICKNAME_LIMITS.maxLength}
             autoComplete="off"
             returnKeyType="done"

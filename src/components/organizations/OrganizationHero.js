@@ -34,7 +34,7 @@ export function OrganizationHero({ organization, membership, actions }) {
   return (
     <HeroCard>
       <View style={styles.heading}>
-        <OrganizationLogo organization={organization} size={60} />
+        <OrganizationLogo organization={organization} size={52} />
         <View style={styles.titles}>
           <AppText
             role="heading"
@@ -65,7 +65,7 @@ export function OrganizationHero({ organization, membership, actions }) {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.lg },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
   titles: { flexShrink: 1, gap: SPACING.xxs },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   button: {

@@ -70,7 +70,13 @@ export function PrivilegeHero({ benefit }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+    rowGap: SPACING.md,
+  },
   organization: {
     flexGrow: 1,
     maxWidth: '100%',

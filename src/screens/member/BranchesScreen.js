@@ -7,6 +7,7 @@ import { Screen } from '../../components/ui/Screen';
 import { useBranches } from '../../queries/branches';
 import { useOrganization } from '../../queries/organizations';
 import { formatCount, joinDetails } from '../../text/counts';
+import { describeMissingBranches } from '../../text/organizations';
 
 function renderItem({ item: branch }) {
   return (
@@ -33,11 +34,7 @@ export function BranchesScreen({ navigation, route }) {
     <EmptyState
       icon="storefront-outline"
       title="No branches listed"
-      message={
-        privilegeId
-          ? "The benefit's terms say where you can use it."
-          : "Each benefit's terms say where you can use it."
-      }
+      message={describeMissingBranches(privilegeId)}
       action={{ label: 'Go back', variant: 'secondary', onPress: () => navigation.goBack() }}
     />
   );

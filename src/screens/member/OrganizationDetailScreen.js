@@ -128,6 +128,7 @@ function OrganizationDetail({ navigation, query, summary }) {
       <BenefitList
         query={query}
         items={items}
+        hasOrganizationNames={false}
         header={header}
         emptyState={emptyState}
         footer={branchSection}

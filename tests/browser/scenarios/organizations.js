@@ -61,7 +61,7 @@ async function createMemberWithChangedOrganizations(server) {
     'Zenith Fuel': { status: 'archived' },
   };
   for (const [name, changes] of Object.entries(changesByName)) {
-    const organization = await server.createOrganization({ name });
+    const organization = await server.createOrganization({ name, type: 'merchant' });
     await server.addMembership(member, organization);
     const [{ id, version }] = await server.listRows('organizations', { id: organization.id });
     await editor.client.patch(`/editor/organizations/${id}`, { version, ...changes });

@@ -1,6 +1,6 @@
 const { randomUUID } = require('node:crypto');
 
-const { createPressStep, createScrollStep } = require('../steps');
+const { chainSteps, createPressStep, createScrollStep, createWaitStep } = require('../steps');
 
 const DEMO_LOGIN = 'sam@example.com';
 const OFFER_URL = 'https://larkfield.example/offer';
@@ -85,6 +85,15 @@ module.exports = [
     'Books, courses and conference tickets for your professional growth, paid by work',
   ),
   buildDemoScenario('requires-membership', 'Culture day pass'),
+  buildDemoScenario('organization-loading', 'Culture day pass', createPressStep(/^More from/), {
+    pendingPath: '/organizations/',
+  }),
+  buildDemoScenario(
+    'organization-error',
+    'Culture day pass',
+    chainSteps(createPressStep(/^More from/), createWaitStep("This didn't load")),
+    { failingPath: '/organizations/' },
+  ),
   buildDemoScenario('terms', DINING_TITLE, createPressStep(/^Full terms/)),
   buildDemoScenario('menu', DINING_TITLE, createPressStep('More actions')),
   buildDemoScenario(
