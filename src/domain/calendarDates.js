@@ -18,10 +18,15 @@ export function toCalendarDate(date) {
   return formatISO(date, { representation: 'date' });
 }
 
+const formatterByTimeZone = new Map();
+
 /** Returns the calendar date on which `instant` falls in the IANA zone `timeZone`. */
 export function getDateInTimeZone(instant, timeZone) {
-  const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
-  const [month, day, year] = new Intl.DateTimeFormat('en-US', options).format(instant).split('/');
+  if (!formatterByTimeZone.has(timeZone)) {
+    const options = { timeZone, year: 'numeric', month: '2-digit', day: '2-digit' };
+    formatterByTimeZone.set(timeZone, new Intl.DateTimeFormat('en-US', options));
+  }
+  const [month, day, year] = formatterByTimeZone.get(timeZone).format(instant).split('/');
   return `${year}-${month}-${day}`;
 }
 

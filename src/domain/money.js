@@ -32,13 +32,10 @@ export function formatMoney(amount, currency) {
 
 /** Returns `amount` as the text of an input: the locale's decimal separator and no grouping. */
 export function formatAmountInput(amount, currency) {
-  const digitCount = getFractionDigitCount(currency);
-  return toMajorUnits(amount, currency).toLocaleString(undefined, {
-    useGrouping: false,
-    numberingSystem: 'latn',
-    minimumFractionDigits: digitCount,
-    maximumFractionDigits: digitCount,
-  });
+  const text = toMajorUnits(amount, currency).toFixed(getFractionDigitCount(currency));
+  // Not `toLocaleString`, whose digits in some locales `parseAmountInput` cannot read.
+  const hasDecimalComma = (0.5).toLocaleString().includes(',');
+  return hasDecimalComma ? text.replace('.', ',') : text;
 }
 
 /**

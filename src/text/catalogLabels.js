@@ -40,7 +40,7 @@ export const NAMED_RENEWALS = [
   { label: 'Yearly', renewPeriod: 'yearly', renewInterval: 1 },
 ];
 
-const PERIOD_UNITS = { weekly: 'weeks', monthly: 'months', yearly: 'years' };
+export const UNIT_BY_RENEW_PERIOD = { weekly: 'week', monthly: 'month', yearly: 'year' };
 
 /** Returns "Quarterly" or "Every 4 years", and "Never" for a privilege that does not renew. */
 export function describeRenewal({ renewPeriod, renewInterval }) {
@@ -49,7 +49,7 @@ export function describeRenewal({ renewPeriod, renewInterval }) {
       renewal.renewPeriod === renewPeriod &&
       (renewPeriod === 'none' || renewal.renewInterval === renewInterval),
   );
-  return namedRenewal?.label ?? `Every ${renewInterval} ${PERIOD_UNITS[renewPeriod]}`;
+  return namedRenewal?.label ?? `Every ${renewInterval} ${UNIT_BY_RENEW_PERIOD[renewPeriod]}s`;
 }
 
 /** Turns a value set into the `options` of `ChipGroup` or `SegmentedControl`. */

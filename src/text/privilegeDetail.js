@@ -1,13 +1,11 @@
 /** The words for a privilege's dates, limits and channels. */
 import { describeRemainingUses } from './badges';
-import { CATEGORIES, describeRenewal, WEEKDAYS } from './catalogLabels';
+import { CATEGORIES, describeRenewal, WEEKDAYS, UNIT_BY_RENEW_PERIOD } from './catalogLabels';
 import { formatCount } from './counts';
 import { formatDate, formatFullDate } from './dates';
 import { findLatestDate } from '../domain/calendarDates';
 import { buildPrivilegeLink } from '../domain/deepLinks';
 import { formatMoney } from '../domain/money';
-
-const UNIT_BY_RENEW_PERIOD = { weekly: 'week', monthly: 'month', yearly: 'year' };
 
 /** The dates that only the member knows, by `renewAnchor`. */
 export const MEMBER_DATES = {

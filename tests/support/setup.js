@@ -1,3 +1,4 @@
+import { globalAgent } from 'node:http';
 import { format } from 'node:util';
 
 import { timeoutManager } from '@tanstack/react-query';
@@ -28,3 +29,6 @@ afterEach(() => {
   const messages = consoleMessages.splice(0);
   if (messages.length > 0) throw new Error(`The test logged warnings:\n${messages.join('\n')}`);
 });
+
+// Each test file loads its own axios, which would add its listeners to the same idle sockets.
+afterAll(() => globalAgent.destroy());

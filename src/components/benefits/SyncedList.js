@@ -1,8 +1,5 @@
-import { describeError } from '../../text/errors';
-import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
 import { List } from '../ui/List';
-import { QueryState, useAsyncAction } from '../ui/QueryState';
+import { QueryState } from '../ui/QueryState';
 import { SectionHeader } from '../ui/SectionHeader';
 import { Skeleton } from '../ui/Skeleton';
 
@@ -18,40 +15,22 @@ export function buildSectionItems(sections) {
   );
 }
 
-function RefreshErrorBanner({ error, onRetry }) {
-  const [isRetrying, retry] = useAsyncAction(onRetry);
-  return (
-    <Banner icon="alert-circle" title="This may be out of date" message={describeError(error)}>
-      <Button isCompact icon="refresh" label="Retry" isLoading={isRetrying} onPress={retry} />
-    </Banner>
-  );
-}
-
 /**
- * A `List` of the member's synced data, with sections. It shows a failed refresh above the cached
- * rows, and a catalog that is still missing below them, in place of `emptyState`.
+ * A `List` of the member's synced data, with sections. It shows a catalog that is still missing
+ * below the cached rows, in place of `emptyState`.
  *
  * @param query The result of `useBenefits`.
  */
-export function SyncedList({ query, items, header, footer, emptyState, renderRow, ...listProps }) {
-  const { data, error, refetch } = query;
-  const isIncomplete = data?.isCatalogIncomplete;
-  // The offline bar reports a connection error.
-  const hasRefreshError = items && !isIncomplete && error && !error.isConnectionError;
-  const fullHeader = (hasRefreshError || header) && (
-    <>
-      {hasRefreshError && <RefreshErrorBanner error={error} onRetry={refetch} />}
-      {header}
-    </>
-  );
+export function SyncedList({ query, items, footer, emptyState, renderRow, ...listProps }) {
+  const isIncomplete = query.data?.isCatalogIncomplete;
   const renderItem = ({ item }) =>
     item.type === 'header' ? <SectionHeader {...item.headerProps} /> : renderRow(item);
   return (
     <List
-      query={query}
+      // The footer shows the error of an incomplete catalog.
+      query={isIncomplete ? { ...query, error: null } : query}
       items={items}
       renderItem={renderItem}
-      header={fullHeader}
       emptyState={isIncomplete ? null : emptyState}
       footer={
         isIncomplete ? <QueryState query={query} skeleton={<Skeleton rowCount={1} />} /> : footer

@@ -7,7 +7,8 @@ export function BranchList({ query, selectedId, onSelect, emptyState, ...listPro
   const hasFailed = Boolean(query.error) && !query.entries;
   return (
     <List
-      query={query}
+      // `BranchesErrorState` shows the error of a first load.
+      query={hasFailed ? { ...query, error: null } : query}
       items={hasFailed ? [] : query.entries}
       emptyState={hasFailed ? <BranchesErrorState query={query} /> : emptyState}
       extraData={selectedId}

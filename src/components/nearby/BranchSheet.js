@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { RADIUS } from '../../constants/radius';
 import { SHADOWS } from '../../constants/shadows';
 import { SPACING } from '../../constants/spacing';
-import { useSheetStyles } from '../ui/Sheet';
+import { DECORATIVE_PROPS, SheetBackground, useSheetStyles } from '../ui/Sheet';
 import { createThemedStyles } from '../ui/theme';
 import { Touchable } from '../ui/Touchable';
 
@@ -74,18 +74,18 @@ function VisibleArea({ snapPoints, children }) {
  */
 export function BranchSheet({ snapPoints, onSettle, children, ...handleProps }) {
   const styles = useStyles();
-  const sheetStyles = useSheetStyles();
   return (
     <HandleContext value={handleProps}>
       <BottomSheet
-        accessible={false}
+        {...DECORATIVE_PROPS}
         index={handleProps.snapIndex}
         snapPoints={snapPoints}
         animateOnMount={false}
         enableDynamicSizing={false}
         enableContentPanningGesture={false}
         handleComponent={Handle}
-        backgroundStyle={[sheetStyles.background, styles.background]}
+        backgroundComponent={SheetBackground}
+        backgroundStyle={styles.background}
         onChange={onSettle}
       >
         <VisibleArea snapPoints={snapPoints}>{children}</VisibleArea>

@@ -30,15 +30,11 @@ export function PrivilegeFilterChip({ benefit, onRemove }) {
 export function ResultsHeader({ totalCount, radiusKm, onRadiusChange, filterChip }) {
   return (
     <View style={styles.header}>
-      <AppText
-        role="heading"
-        aria-live="polite"
-        variant="header"
-        maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-        style={styles.title}
-      >
-        {totalCount === undefined ? 'Places' : formatCount(totalCount, 'place')}
-      </AppText>
+      <View aria-live="polite" style={styles.title}>
+        <AppText role="heading" variant="header" maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
+          {totalCount === undefined ? 'Places' : formatCount(totalCount, 'place')}
+        </AppText>
+      </View>
       {filterChip ?? (
         <SegmentedControl
           options={RADIUS_OPTIONS}

@@ -1,14 +1,25 @@
 import { FlashList } from '@shopify/flash-list';
 import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
 
+import { Banner } from './Banner';
 import { Button } from './Button';
 import { QueryState, useAsyncAction } from './QueryState';
 import { useContentPadding } from './Screen';
 import { useColors } from './theme';
 import { SPACING } from '../../constants/spacing';
+import { describeError } from '../../text/errors';
 
 function Separator() {
   return <View style={styles.separator} />;
+}
+
+function RefreshErrorBanner({ error, onRetry }) {
+  const [isRetrying, retry] = useAsyncAction(onRetry);
+  return (
+    <Banner icon="alert-circle" title="This may be out of date" message={describeError(error)}>
+      <Button isCompact icon="refresh" label="Retry" isLoading={isRetrying} onPress={retry} />
+    </Banner>
+  );
 }
 
 /** Shows that the next page of a `usePagedQuery` is loading or has failed. */
@@ -45,6 +56,15 @@ export function List({ query, items, header, footer, emptyState, skeleton, ...fl
   const colors = useColors();
   const padding = useContentPadding();
   const [isRefreshing, refresh] = useAsyncAction(query.refetch);
+  // The offline bar reports a connection error, and `NextPageStatus` a failed page.
+  const hasRefreshError =
+    items && query.error && !query.error.isConnectionError && !query.isFetchNextPageError;
+  const fullHeader = (hasRefreshError || header) && (
+    <View style={styles.header}>
+      {hasRefreshError && <RefreshErrorBanner error={query.error} onRetry={query.refetch} />}
+      {header}
+    </View>
+  );
   return (
     <FlashList
       data={items}
@@ -65,7 +85,7 @@ export function List({ query, items, header, footer, emptyState, skeleton, ...fl
       }
       onEndReached={() => requestNextPage(query)}
       ItemSeparatorComponent={Separator}
-      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListHeaderComponent={fullHeader || null}
       ListEmptyComponent={items ? emptyState : <QueryState query={query} skeleton={skeleton} />}
       ListFooterComponent={
         <>

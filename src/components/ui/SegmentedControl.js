@@ -9,7 +9,7 @@ import { MIN_TARGET_SIZE, SPACING } from '../../constants/spacing';
 
 const MAX_LABEL_FONT_SCALE = 1.5;
 
-/** One of `options` (`{value, label}`). The segments wrap when large text needs the room. */
+/** One of `options` (`{value, label, 'aria-label'?}`). The segments wrap for large text. */
 export function SegmentedControl({ options, value, onChange, style }) {
   const styles = useStyles();
   return (
@@ -20,7 +20,7 @@ export function SegmentedControl({ options, value, onChange, style }) {
           <Touchable
             key={option.value}
             role="tab"
-            label={option.label}
+            label={option['aria-label'] ?? option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
             style={[styles.segment, isSelected && styles.selected]}

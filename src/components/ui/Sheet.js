@@ -16,7 +16,11 @@ import { RADIUS } from '../../constants/radius';
 import { SPACING } from '../../constants/spacing';
 
 /** The library labels its parts as controls that a screen reader cannot operate. Close replaces them. */
-const DECORATIVE_PROPS = { accessible: false, accessibilityRole: null, accessibilityLabel: null };
+export const DECORATIVE_PROPS = {
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+};
 
 const CloseSheetContext = createContext(null);
 
@@ -38,7 +42,7 @@ function Backdrop(backdropProps) {
   );
 }
 
-function Background({ style }) {
+export function SheetBackground({ style }) {
   return <View style={[style, useSheetStyles().background]} />;
 }
 
@@ -79,7 +83,7 @@ export function Sheet({ title, subtitle, leading, hasUnsavedInput = false, onClo
           enablePanDownToClose={!hasUnsavedInput}
           keyboardBlurBehavior="restore"
           backdropComponent={Backdrop}
-          backgroundComponent={Background}
+          backgroundComponent={SheetBackground}
           handleComponent={Handle}
           handleIndicatorStyle={styles.handle}
           onClose={onClose}

@@ -101,7 +101,8 @@ const useStyles = createThemedStyles((colors) => ({
     minWidth: 0,
     minHeight: 48,
     paddingHorizontal: 0,
-    paddingVertical: SPACING.md,
+    // A wrapping input starts at the top, so the padding has to center its first line.
+    paddingVertical: 15,
     fontSize: 15,
     fontWeight: '500',
     color: colors.text,

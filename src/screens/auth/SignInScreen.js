@@ -9,8 +9,8 @@ import { SPACING } from '../../constants/spacing';
 import { useAuthMethods } from '../../queries/auth';
 
 const METHOD_OPTIONS = [
-  { value: 'email', label: 'By email' },
-  { value: 'phone', label: 'By phone' },
+  { value: 'email', label: 'Email', 'aria-label': 'Use email' },
+  { value: 'phone', label: 'Phone', 'aria-label': 'Use phone' },
 ];
 
 /** Every method is offered until the server rules it out, so a slow response hides none. */

@@ -13,7 +13,7 @@ async function signInAsStranger(phone) {
 }
 
 async function requestPhoneCode(phone) {
-  await phone.pressTab('By phone');
+  await phone.pressTab('Use phone');
   await phone.typeText('Phone number', `(415) 555-${randomInt(1000, 10_000)}`);
   await phone.pressButton('Send code');
   await phone.waitForText('Check your messages');
@@ -37,7 +37,7 @@ module.exports = [
     },
   },
   { name: 'auth-register', run: createPressStep('New here? Create an account') },
-  { name: 'auth-phone', run: (phone) => phone.pressTab('By phone') },
+  { name: 'auth-phone', run: (phone) => phone.pressTab('Use phone') },
   {
     name: 'auth-code',
     async run(phone) {
