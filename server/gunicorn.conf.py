@@ -1,5 +1,6 @@
 """gunicorn's settings. It reads this file from the working directory."""
 
+import gc
 import os
 
 import gevent
@@ -35,4 +36,6 @@ def close_sockets_at_shutdown(worker: Worker) -> None:
 
 
 def post_worker_init(worker: Worker) -> None:
+    # The loaded modules never become garbage, so collections can skip them.
+    gc.freeze()
     gevent.spawn(close_sockets_at_shutdown, worker)

@@ -1,7 +1,7 @@
 """When a member's reminders fire: the time zone and the quiet hours."""
 
 from datetime import UTC, date, datetime, time, timedelta
-from functools import lru_cache
+from functools import cache, lru_cache
 from typing import NamedTuple
 from zoneinfo import ZoneInfo
 
@@ -11,6 +11,9 @@ FIRE_TIME = time(10)
 DISPATCH_TOLERANCE = timedelta(minutes=15)
 """How long after a fire time a delivery is on time, even if quiet hours have begun since."""
 
+# ZoneInfo itself keeps only the last 8 zones, and reads any other from disk again.
+load_time_zone = cache(ZoneInfo)
+
 
 class ClockSettings(NamedTuple):
     time_zone: str
@@ -19,7 +22,7 @@ class ClockSettings(NamedTuple):
 
 
 def compute_local_date(settings: ClockSettings, instant: datetime) -> date:
-    return instant.astimezone(ZoneInfo(settings.time_zone)).date()
+    return instant.astimezone(load_time_zone(settings.time_zone)).date()
 
 
 def is_quiet_time(settings: ClockSettings, local_time: time) -> bool:
@@ -35,7 +38,7 @@ def compute_fire_at(settings: ClockSettings, due_date: date) -> datetime:
     is_quiet = is_quiet_time(settings, FIRE_TIME)
     fire_time = time.fromisoformat(settings.quiet_end) if is_quiet else FIRE_TIME
     fire_date = due_date + ONE_DAY if fire_time < FIRE_TIME else due_date
-    return datetime.combine(fire_date, fire_time, ZoneInfo(settings.time_zone)).astimezone(UTC)
+    return datetime.combine(fire_date, fire_time, load_time_zone(settings.time_zone)).astimezone(UTC)
 
 
 def compute_due_date_range(
@@ -61,7 +64,7 @@ def compute_notification_time(settings: ClockSettings, local_date: date) -> date
 
 def compute_delivery_time(settings: ClockSettings, now: datetime) -> datetime:
     """Return the notification time that a delivery at `now` joins. A future one defers it."""
-    local_now = now.astimezone(ZoneInfo(settings.time_zone))
+    local_now = now.astimezone(load_time_zone(settings.time_zone))
     fire_at = compute_notification_time(settings, local_now.date())
     if now > fire_at + DISPATCH_TOLERANCE and is_quiet_time(settings, local_now.time()):
         return compute_notification_time(settings, local_now.date() + ONE_DAY)

@@ -69,6 +69,7 @@ def select_review_keys(today: date) -> Subquery:
             Privilege.status == PublicationStatus.PUBLISHED,
             Organization.status == PublicationStatus.PUBLISHED,
             verification_date <= today - VERIFICATION_INTERVAL,
+            func.coalesce(Privilege.valid_to, today) >= today,
         )
     )
     return union_all(open_feedback, unverified_privileges).subquery()

@@ -28,10 +28,10 @@ BEAT_SCHEDULE: dict[str, Any] = {
 }
 
 
-@shared_task(name=DAILY_JOB_TASK)
+@shared_task(name=DAILY_JOB_TASK, **DATABASE_RETRY_OPTIONS)
 def start_daily_job() -> None:
     job_started_at = get_now()
-    for batch_index in range(daily_job.BATCH_COUNT):
+    for batch_index in daily_job.list_batch_indexes():
         run_daily_batch.delay(batch_index, job_started_at)
 
 
