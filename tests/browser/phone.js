@@ -35,7 +35,7 @@ exports.openPhone = async function openPhone(preview, { member, services, device
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   await page.addInitScript(preparePage, {
     session: member && { token: member.token, profile: member.profile },
-    previewOptions: { apiUrl: preview.server.apiUrl, ...services },
+    previewOptions: { apiUrl: preview.server.apiUrl, fontScale: device.fontScale, ...services },
   });
 
   // A stack keeps earlier screens in the document, so the newest match is the one on top.

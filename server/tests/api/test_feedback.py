@@ -113,6 +113,7 @@ def test_only_offered_privileges_unverified_for_90_days_are_listed(editor_client
     create_verified_privilege(89)
     create_verified_privilege(90, status="draft")
     create_verified_privilege(90, status="archived")
+    create_verified_privilege(90, valid_to=get_today("UTC") - timedelta(days=2))
     create_verified_privilege(90, organization=OrganizationFactory(status="archived"))
 
     assert list_review_ids(editor_client) == [str(never_verified.id), str(due.id)]

@@ -1,5 +1,6 @@
 from datetime import UTC, date, datetime, timedelta
 from functools import partial
+from uuid import UUID
 
 import pytest
 from sqlalchemy import delete
@@ -8,7 +9,12 @@ from dev.factories import MembershipFactory, OrganizationFactory, PrivilegeFacto
 from perkbell.extensions import db
 from perkbell.models import JobRun, Reminder
 from perkbell.services.reminders import organization_job
-from perkbell.services.reminders.daily_job import BATCH_COUNT, run_batch, run_daily_job
+from perkbell.services.reminders.daily_job import (
+    BATCH_COUNT,
+    list_batch_indexes,
+    run_batch,
+    run_daily_job,
+)
 from perkbell.services.reminders.schedule import ScheduledReminder, compute_member_schedule
 from perkbell.services.reminders.storage import STORED_HORIZON_DAYS
 from perkbell.tasks.reminders import start_daily_job
@@ -170,3 +176,10 @@ def test_unfinished_batch_leaves_previous_job_run(app, clock):
         run_batch(batch_index, JOB_TIME + timedelta(days=1))
 
     assert [run.finished_at for run in list_rows(JobRun, name="schedule-reminders")] == [JOB_TIME]
+
+
+def test_batch_with_the_most_memberships_is_queued_first(app):
+    MembershipFactory(organization=OrganizationFactory(id=UUID(int=3)))
+    MembershipFactory.create_batch(2, organization=OrganizationFactory(id=UUID(int=7)))
+
+    assert list_batch_indexes()[:2] == [7, 3]
