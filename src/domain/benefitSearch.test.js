@@ -1,5 +1,5 @@
-import { createBenefit } from '../../tests/support/benefits';
 import { searchBenefits } from './benefitSearch';
+import { createBenefit } from '../../tests/support/benefits';
 
 const BENEFIT = createBenefit({
   title: 'Décathlon voucher',

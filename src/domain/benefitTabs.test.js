@@ -1,5 +1,5 @@
-import { createBenefit, TODAY } from '../../tests/support/benefits';
 import { buildTabSections } from './benefitTabs';
+import { createBenefit, TODAY } from '../../tests/support/benefits';
 
 const BENEFITS = [
   { title: 'ongoing' },

@@ -1,5 +1,5 @@
-import { createBenefit } from '../../tests/support/benefits';
 import { describeBenefitBadges, describeRemainingUses } from './badges';
+import { createBenefit } from '../../tests/support/benefits';
 
 const MONTHLY = { validFrom: '2027-01-01', renewPeriod: 'monthly', usesPerPeriod: 1 };
 

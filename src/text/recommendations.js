@@ -1,8 +1,8 @@
 /** Says why For You shows an item. */
-import { countDaysSincePublication } from '../domain/recommendations';
 import { CATEGORIES } from './catalogLabels';
 import { formatCount } from './counts';
 import { formatDate } from './dates';
+import { countDaysSincePublication } from '../domain/recommendations';
 
 /** Returns the most personal of the reasons that apply. */
 export function describeReason({ benefit, terms }) {

@@ -61,7 +61,10 @@ exports.startPreview = async function startPreview() {
     .createServer(sirv(outputDirectory, { single: true }))
     .listen(0, '127.0.0.1');
   await once(fileServer, 'listening');
-  const browser = await chromium.launch({ executablePath, args: ['--disable-gpu', '--disable-quic'] });
+  const browser = await chromium.launch({
+    executablePath,
+    args: ['--disable-gpu', '--disable-quic'],
+  });
 
   async function stopPreview() {
     await browser.close();

@@ -2,7 +2,7 @@ import { createUniqueName, server } from './server';
 import { addCalendarDays, getDateInTimeZone } from '../../src/domain/calendarDates';
 
 /** Returns a zone without daylight saving in which it is now `hour`, so a test runs at any time. */
-export function findTimeZoneAtHour(hour) {
+function findTimeZoneAtHour(hour) {
   const offsetHours = ((hour - new Date().getUTCHours() + 36) % 24) - 12;
   const magnitude = Math.abs(offsetHours);
   // The sign in an Etc/GMT name is the opposite of the offset's.
