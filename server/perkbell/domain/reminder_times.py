@@ -38,7 +38,9 @@ def compute_fire_at(settings: ClockSettings, due_date: date) -> datetime:
     is_quiet = is_quiet_time(settings, FIRE_TIME)
     fire_time = time.fromisoformat(settings.quiet_end) if is_quiet else FIRE_TIME
     fire_date = due_date + ONE_DAY if fire_time < FIRE_TIME else due_date
-    return datetime.combine(fire_date, fire_time, load_time_zone(settings.time_zone)).astimezone(UTC)
+    return datetime.combine(fire_date, fire_time, load_time_zone(settings.time_zone)).astimezone(
+        UTC
+    )
 
 
 def compute_due_date_range(
