@@ -32,12 +32,18 @@ export function restartApp(services) {
   return renderApp({ services });
 }
 
-export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+/** Queries again before it presses: a response can replace the control while the wait ends. */
+async function pressControl(role, name) {
+  await screen.findByRole(role, { name });
+  fireEvent.press(screen.getByRole(role, { name }));
 }
 
-export async function pressTab(name) {
-  fireEvent.press(await screen.findByRole('tab', { name }));
+export function pressButton(name) {
+  return pressControl('button', name);
+}
+
+export function pressTab(name) {
+  return pressControl('tab', name);
 }
 
 export async function typeText(label, text) {

@@ -58,16 +58,21 @@ export function BenefitsScreen({ navigation, route }) {
   );
   const items = useMemo(() => overview && listItems(overview.sections), [overview]);
 
-  const settingsButton = (
-    <IconButton
-      icon="settings-outline"
-      label="Settings"
-      onPress={() => navigation.navigate('Settings')}
-    />
+  const hasNoOrganizations = query.data?.memberships.length === 0;
+  const actions = (
+    <>
+      {!hasNoOrganizations && <SearchButton />}
+      {!hasNoOrganizations && <ReminderBellButton />}
+      <IconButton
+        icon="settings-outline"
+        label="Settings"
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </>
   );
-  if (query.data?.memberships.length === 0) {
+  if (hasNoOrganizations) {
     return (
-      <Screen title="Benefits" actions={settingsButton}>
+      <Screen title="Benefits" actions={actions}>
         <ScrollBody contentContainerStyle={styles.centered}>
           <NoOrganizationsState />
         </ScrollBody>
@@ -75,13 +80,6 @@ export function BenefitsScreen({ navigation, route }) {
     );
   }
 
-  const actions = (
-    <>
-      <SearchButton />
-      <ReminderBellButton />
-      {settingsButton}
-    </>
-  );
   const header = overview && (
     <>
       <ValueHero
